@@ -1,0 +1,19 @@
+import type { Decoder } from './decoder';
+import type { Device } from './device';
+import type { Encoder } from './encoder';
+import type { Files } from './files';
+import type { KeyValueStore } from './key-value-store';
+import type { MediaLibrary } from './media-library';
+
+/**
+ * Everything that differs between platforms. Apart from `subscribe`, every method is asynchronous,
+ * passes only plain data and bytes, and rejects with a `PareError`.
+ */
+export interface Services {
+  library: MediaLibrary;
+  encoder: Encoder;
+  decoder: Decoder;
+  store: KeyValueStore;
+  files: Files;
+  device: Device;
+}

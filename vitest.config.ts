@@ -1,0 +1,37 @@
+import { defineConfig } from 'vitest/config';
+
+const SLOW_TEST_TIMEOUTS = { testTimeout: 300_000, hookTimeout: 300_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: [
+            '{packages,bench,scripts}/**/__tests__/**/*.test.ts',
+            'test/{stand-ins,in-memory}/**/*.test.ts',
+          ],
+          testTimeout: 120_000,
+        },
+      },
+      { test: { name: 'faults', include: ['test/faults/**/*.test.ts'], ...SLOW_TEST_TIMEOUTS } },
+      {
+        test: {
+          name: 'real-media',
+          include: ['test/real-media/**/*.test.ts', 'dev/**/__tests__/**/*.test.ts'],
+          ...SLOW_TEST_TIMEOUTS,
+        },
+      },
+      {
+        test: {
+          name: 'browser',
+          include: ['test/browser/**/*.test.ts'],
+          // Video playback needs a free core, so these run after the tests that encode.
+          sequence: { groupOrder: 1 },
+          ...SLOW_TEST_TIMEOUTS,
+        },
+      },
+    ],
+  },
+});
