@@ -1,3 +1,4 @@
+export * from './cancellation';
 export * from './errors';
 export * from './limits';
 export * from './subscription';

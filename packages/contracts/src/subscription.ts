@@ -4,9 +4,21 @@ export interface Subscribable<Event = void> {
   subscribe(listener: (event: Event) => void): Unsubscribe;
 }
 
-/** The part of `AbortSignal` that both Hermes and Node implement. */
-export interface CancellationSignal {
-  readonly aborted: boolean;
-  addEventListener(type: 'abort', listener: () => void): void;
-  removeEventListener(type: 'abort', listener: () => void): void;
+export interface Emitter<Event = void> extends Subscribable<Event> {
+  emit(event: Event): void;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(event) {
+      listeners.forEach((listener) => listener(event));
+    },
+  };
 }

@@ -1,0 +1,4 @@
+export * from './engine';
+export * from './library';
+export * from './pipeline';
+export * from './presets';
