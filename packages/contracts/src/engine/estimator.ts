@@ -1,12 +1,12 @@
+import type { CancellationSignal } from '../cancellation';
 import type { SkipReason } from '../errors';
 import type { MediaKind } from '../model/media';
 import type { Preset } from '../model/preset';
 import type { Loss } from '../model/verification';
-import type { CancellationSignal } from '../subscription';
 import type { LibraryItem } from './library-index';
 
 export type EstimateWarning =
-  'target-unreachable' | 'poor-quality' | 'shrinks-panorama' | 'needs-download';
+  'target-unreachable' | 'poor-quality' | 'shrinks-panorama' | 'needs-download' | 'exceeds-limit';
 
 export interface ItemEstimate {
   skipReason: SkipReason | null;

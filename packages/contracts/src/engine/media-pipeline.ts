@@ -1,9 +1,9 @@
+import type { CancellationSignal } from '../cancellation';
 import type { SkipReason } from '../errors';
 import type { AssetSnapshot } from '../model/asset';
 import type { Plan } from '../model/plan';
 import type { Preset } from '../model/preset';
 import type { CopyReport, PropertyMismatch } from '../model/verification';
-import type { CancellationSignal } from '../subscription';
 
 export interface PipelineSource {
   uri: string;

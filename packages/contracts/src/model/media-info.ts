@@ -40,6 +40,8 @@ export interface VideoInfo {
   durationSec: number;
   frameCount: number;
   framesPerSec: number;
+  /** The longest time for which one frame is shown. Above `1 / framesPerSec` at a variable rate. */
+  maxFrameDurationSec: number;
   videoBitsPerSec: number;
   bitDepth: number;
   color: VideoColor;

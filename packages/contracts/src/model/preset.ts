@@ -15,6 +15,16 @@ export const AUTO_SCORE_OPTIONS = [95, 90, 82] as const;
 export const PERCENT_RANGE = { min: 10, max: 95 } as const;
 export const PHOTO_QUALITY_RANGE = { min: 0.1, max: 1 } as const;
 
+export const TARGET_RANGES = {
+  percent: PERCENT_RANGE,
+  mb: { min: 0.01, max: 1_000_000 },
+  mbps: { min: 0.1, max: 1000 },
+  auto: { min: 1, max: 100 },
+} as const;
+
+/** Why a typed target was refused. `ambiguous-number` is a value such as `1,000`. */
+export type TargetInputError = 'empty' | 'not-a-number' | 'ambiguous-number' | 'out-of-range';
+
 export const BUILT_IN_PRESET_IDS = ['high', 'balanced', 'small'] as const;
 export type BuiltInPresetId = (typeof BUILT_IN_PRESET_IDS)[number];
 
