@@ -39,13 +39,13 @@ export type QueueNotification =
 
 /** An action that the current state does not allow, such as a second tap, does nothing. */
 export interface QueueService extends Subscribable {
-  /** Newest first. */
+  /** Newest first. Launch reads only queues with a live job; the first call loads the others. */
   getQueues(): readonly Queue[];
   getQueue(queueId: string): Queue | undefined;
   getQueueSummary(queueId: string): QueueSummary | undefined;
   /**
    * The queue's jobs, with the encoded ones that need a look first. The array changes when a job
-   * does, not on progress.
+   * does, not on progress. The first call for an earlier queue starts `loadQueue`.
    */
   getQueueJobs(queueId: string): readonly Job[];
   getJob(jobId: string): Job | undefined;
@@ -54,19 +54,23 @@ export interface QueueService extends Subscribable {
   hasLiveJob(assetId: string): boolean;
   subscribeToNotifications(listener: (notification: QueueNotification) => void): Unsubscribe;
 
+  /** Reads an earlier queue and its jobs, which the getters do not know until then. */
+  loadQueue(queueId: string): Promise<void>;
   createQueue(request: CreateQueueRequest): Promise<CreateQueueResult>;
   startQueue(queueId: string, options: { autoSave: boolean }): Promise<void>;
   pauseQueue(queueId: string): Promise<void>;
   resumeQueue(queueId: string): Promise<void>;
   /** Cancels every job that has no output yet. */
   cancelQueue(queueId: string): Promise<void>;
+  /** `retryJob` for every job that has an `error`. */
   retryFailedJobs(queueId: string): Promise<void>;
-  /** Leaves out copies that save under 10% or scored low. */
+  /** Leaves out copies that save under 10% or scored low. Tries all, then rejects if any failed. */
   saveAll(queueId: string): Promise<void>;
   /** Keeps the ledger, and queues with a copy that is neither saved nor discarded. */
   clearFinishedQueues(): Promise<void>;
 
   cancelJob(jobId: string): Promise<void>;
+  /** Requeues a failed job, or saves again after a failed save. */
   retryJob(jobId: string): Promise<void>;
   /** Resolves after the read-back. Rejects, keeping the output, if the copy was not saved. */
   saveJob(jobId: string): Promise<void>;

@@ -41,6 +41,10 @@ export interface Job {
   report: CopyReport | null;
   savedAssetId: string | null;
   skipReason: SkipReason | null;
+  /**
+   * Why a `failed` job failed. On an `encoded` job, why its save failed. On a `saving` job, why the
+   * library cannot yet tell whether the copy was saved.
+   */
   error: ErrorCode | null;
   /** For developers. */
   errorDetail: string | null;
@@ -63,5 +67,6 @@ export interface Queue {
   state: QueueState;
   pauseReason: PauseReason | null;
   autoSave: boolean;
+  /** Empty for an earlier queue until `QueueService.loadQueue` has resolved. */
   jobIds: readonly string[];
 }

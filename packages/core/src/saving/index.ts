@@ -1,0 +1,1 @@
+export { getCopyNamePrefix, isCopyFileName, parseCopyNamePrefix } from './copy-file-name';
