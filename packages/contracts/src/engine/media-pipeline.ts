@@ -17,6 +17,7 @@ export interface PlannedWork {
   /** `null` where the preset sets no size for this item. */
   targetBytes: number | null;
   estimatedOutputBytes: number;
+  hasTransparency: boolean;
 }
 
 export type PlanOutcome =

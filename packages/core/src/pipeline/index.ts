@@ -1,1 +1,2 @@
-export {};
+export { inspectUri } from './inspect-uri';
+export { createMediaPipeline } from './media-pipeline';

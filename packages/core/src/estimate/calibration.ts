@@ -1,0 +1,192 @@
+import {
+  type Asset,
+  type CancellationSignal,
+  type EncoderCapabilities,
+  type Estimator,
+  FREE_SPACE_RESERVE_BYTES,
+  type LibraryItem,
+  type MediaPipeline,
+  type OpenAsset,
+  PareError,
+  type Preset,
+  type Services,
+} from '@pare/contracts';
+
+import { getExceededLimit, getItemFacts, getSkipReason, type SourceFacts } from '../eligibility';
+import { estimatePhotoBytes } from './photo-size-model';
+
+export interface CalibrationDependencies {
+  services: Services;
+  capabilities: EncoderCapabilities;
+  pipeline: MediaPipeline;
+  openAsset: OpenAsset;
+  createId: () => string;
+}
+
+interface Calibration {
+  calibrate: Estimator['calibrate'];
+  /** Measured over modelled size: of this asset if it was sampled, else of its kind, else 1. */
+  getSizeCorrection(asset: Asset, facts: SourceFacts, preset: Preset): number;
+}
+
+/** Screenshots compress unlike camera pictures, so each group is sampled by itself. */
+type SampleGroup = 'photo' | 'png';
+
+interface Measurements {
+  correctionByGroup: Record<SampleGroup, number>;
+  samplesByAssetId: Map<string, { modifiedAtMs: number; outputBytes: number }>;
+}
+
+const SAMPLE_COUNT_BY_GROUP: Record<SampleGroup, number> = { photo: 5, png: 3 };
+const MAX_CANDIDATE_COUNT = 500;
+
+function getSampleGroup(facts: SourceFacts): SampleGroup {
+  return facts.kind === 'png' ? 'png' : 'photo';
+}
+
+/** The settings on which the size of a photo depends, before any size target. */
+function getSettingsKey(preset: Preset): string {
+  const quality = preset.targetMode === 'auto' ? preset.targetValue : preset.photoQuality;
+  return [preset.photoFormat, quality, preset.maxLongEdge, preset.pngLossless].join();
+}
+
+/** The middle element of each of `count` equal parts. */
+function pickEvenly<Element>(elements: readonly Element[], count: number): readonly Element[] {
+  if (elements.length <= count) {
+    return elements;
+  }
+  return Array.from(
+    { length: count },
+    (_, index) => elements[Math.floor(((index + 0.5) * elements.length) / count)],
+  );
+}
+
+export function createCalibration({
+  services: { library, files, device },
+  capabilities,
+  pipeline,
+  openAsset,
+  createId,
+}: CalibrationDependencies): Calibration {
+  const measurementsByKey = new Map<string, Measurements>();
+  let latest: { preset: Preset; measurements: Measurements } | null = null;
+
+  function getMeasurements(preset: Preset): Measurements {
+    if (latest?.preset !== preset) {
+      const key = getSettingsKey(preset);
+      const measurements = measurementsByKey.get(key) ?? {
+        correctionByGroup: { photo: 1, png: 1 },
+        samplesByAssetId: new Map(),
+      };
+      measurementsByKey.set(key, measurements);
+      latest = { preset, measurements };
+    }
+    return latest.measurements;
+  }
+
+  function getMeasuredBytes(asset: Asset, preset: Preset): number | null {
+    const sample = getMeasurements(preset).samplesByAssetId.get(asset.id);
+    return sample?.modifiedAtMs === asset.modifiedAtMs ? sample.outputBytes : null;
+  }
+
+  function pickSamples(
+    items: readonly LibraryItem[],
+    group: SampleGroup,
+    preset: Preset,
+  ): readonly { asset: Asset; modelledBytes: number }[] {
+    const candidates = pickEvenly(items, MAX_CANDIDATE_COUNT).flatMap((item) => {
+      const facts = getItemFacts(item);
+      const isCandidate =
+        facts.stillBytes > 0 &&
+        !item.details?.isCloudOnly &&
+        getSampleGroup(facts) === group &&
+        getSkipReason(facts, preset, capabilities) === null &&
+        getExceededLimit(facts, preset) === null;
+      return isCandidate
+        ? [{ asset: item.asset, modelledBytes: estimatePhotoBytes(facts, preset) }]
+        : [];
+    });
+    candidates.sort((first, second) => first.modelledBytes - second.modelledBytes);
+    return pickEvenly(candidates, SAMPLE_COUNT_BY_GROUP[group]);
+  }
+
+  async function encodeSample(
+    assetId: string,
+    preset: Preset,
+    signal: CancellationSignal,
+  ): Promise<number | null> {
+    const [lookup] = await library.lookUpAssets([assetId]);
+    const freeBytes = (await device.getFreeBytes()) ?? Infinity;
+    if (
+      lookup.presence !== 'present' ||
+      freeBytes < FREE_SPACE_RESERVE_BYTES + 2 * lookup.snapshot.details.bytes
+    ) {
+      return null;
+    }
+    const file = await openAsset(assetId, { allowDownload: false, signal });
+    try {
+      const source = { uri: file.uri, snapshot: lookup.snapshot };
+      const planned = await pipeline.planWork(source, { ...preset, targetCoversPhotos: false });
+      if (planned.status === 'skipped') {
+        return null;
+      }
+      const context = { runId: createId(), signal, onProgress: () => {} };
+      const outcome = await pipeline.encodeWork(planned.work, context);
+      if (outcome.status === 'rejected') {
+        return null;
+      }
+      await files.remove(outcome.output.workPath);
+      return outcome.output.bytes;
+    } finally {
+      await file.close();
+    }
+  }
+
+  async function measureSample(
+    asset: Asset,
+    preset: Preset,
+    signal: CancellationSignal,
+  ): Promise<number | null> {
+    try {
+      return getMeasuredBytes(asset, preset) ?? (await encodeSample(asset.id, preset, signal));
+    } catch (error) {
+      // The estimate stands without this sample, and the item's own job will report its fault.
+      if (error instanceof PareError) return null;
+      throw error;
+    }
+  }
+
+  async function calibrateGroup(
+    items: readonly LibraryItem[],
+    group: SampleGroup,
+    preset: Preset,
+    signal: CancellationSignal,
+  ): Promise<void> {
+    const { correctionByGroup, samplesByAssetId } = getMeasurements(preset);
+    const corrections: number[] = [];
+    for (const { asset, modelledBytes } of pickSamples(items, group, preset)) {
+      if (signal.aborted) return;
+      const outputBytes = await measureSample(asset, preset, signal);
+      if (outputBytes !== null) {
+        samplesByAssetId.set(asset.id, { modifiedAtMs: asset.modifiedAtMs, outputBytes });
+        corrections.push(outputBytes / modelledBytes);
+      }
+    }
+    corrections.sort((first, second) => first - second);
+    correctionByGroup[group] =
+      corrections[Math.floor(corrections.length / 2)] ?? correctionByGroup[group];
+  }
+
+  return {
+    async calibrate(items, preset, signal) {
+      await calibrateGroup(items, 'photo', preset, signal);
+      await calibrateGroup(items, 'png', preset, signal);
+    },
+    getSizeCorrection(asset, facts, preset) {
+      const measuredBytes = getMeasuredBytes(asset, preset);
+      return measuredBytes === null
+        ? getMeasurements(preset).correctionByGroup[getSampleGroup(facts)]
+        : measuredBytes / estimatePhotoBytes(facts, preset);
+    },
+  };
+}

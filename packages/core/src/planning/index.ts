@@ -1,0 +1,18 @@
+export { getAudioBitsPerSec, planAudio } from './plan-audio';
+export {
+  canKeepAlpha,
+  canKeepGainMap,
+  getPhotoTargetBytes,
+  getStillBytes,
+  isLosslessPng,
+} from './photo-rules';
+export { planLosslessPng, planPhoto } from './plan-photo';
+export { planVideo } from './plan-video';
+export { countPixels, planPhotoSize, planVideoSize } from './plan-size';
+export { hasStandardColor } from './video-color';
+export {
+  getStreamBytes,
+  MIN_VIDEO_BITS_PER_SEC,
+  planVideoRates,
+  type VideoMeasures,
+} from './video-rates';

@@ -1,0 +1,75 @@
+import {
+  type AudioPlan,
+  BYTES_PER_MB,
+  type EncoderCapabilities,
+  type Preset,
+  type VideoInfo,
+} from '@pare/contracts';
+
+import { getAudioBitsPerSec, planAudio } from './plan-audio';
+
+export const MIN_VIDEO_BITS_PER_SEC = 300_000;
+
+/** Auto searches downwards from a plan of this share of the source. */
+const AUTO_MAX_SOURCE_SHARE = 0.8;
+
+export type VideoMeasures = Pick<
+  VideoInfo,
+  'bytes' | 'durationSec' | 'framesPerSec' | 'videoBitsPerSec' | 'audioTracks'
+>;
+
+interface VideoRates {
+  audio: AudioPlan;
+  audioBitsPerSec: number;
+  videoBitsPerSec: number;
+  /** For Auto, the size cap. */
+  targetBytes: number;
+  /** `false` where the target, or the bitrate floor, is at or above the source. */
+  isBelowSource: boolean;
+}
+
+export function getStreamBytes(bitsPerSec: number, durationSec: number): number {
+  return Math.round((bitsPerSec * durationSec) / 8);
+}
+
+function getSizeTargetBytes(sourceBytes: number, preset: Preset): number {
+  if (preset.targetMode === 'mb') {
+    return Math.round(preset.targetValue * BYTES_PER_MB);
+  }
+  const share = preset.targetMode === 'auto' ? AUTO_MAX_SOURCE_SHARE : preset.targetValue / 100;
+  return Math.round(sourceBytes * share);
+}
+
+export function planVideoRates(
+  source: VideoMeasures,
+  preset: Preset,
+  capabilities: EncoderCapabilities,
+): VideoRates {
+  const { bytes, durationSec, audioTracks } = source;
+  const audio = planAudio(audioTracks, preset, capabilities);
+  const audioBitsPerSec = getAudioBitsPerSec(audio, audioTracks);
+
+  if (preset.targetMode === 'mbps') {
+    const videoBitsPerSec = Math.round(preset.targetValue * 1_000_000);
+    return {
+      audio,
+      audioBitsPerSec,
+      videoBitsPerSec,
+      targetBytes: getStreamBytes(videoBitsPerSec + audioBitsPerSec, durationSec),
+      isBelowSource: videoBitsPerSec < source.videoBitsPerSec,
+    };
+  }
+
+  const targetBytes = getSizeTargetBytes(bytes, preset);
+  const flooredBitsPerSec = Math.max(
+    (targetBytes * 8) / durationSec - audioBitsPerSec,
+    MIN_VIDEO_BITS_PER_SEC,
+  );
+  return {
+    audio,
+    audioBitsPerSec,
+    videoBitsPerSec: Math.floor(Math.min(flooredBitsPerSec, source.videoBitsPerSec)),
+    targetBytes,
+    isBelowSource: getStreamBytes(flooredBitsPerSec + audioBitsPerSec, durationSec) < bytes,
+  };
+}

@@ -1,0 +1,2 @@
+export { describeCopy } from './describe-copy';
+export { verifyOutput } from './verify-output';
