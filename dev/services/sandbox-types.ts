@@ -1,5 +1,10 @@
 import type { GeoLocation, LibraryAccess, Services, Subscribable } from '@pare/contracts';
 
+export interface SandboxOptions {
+  /** Defaults to `true`. Without screens nothing shows them, and each one costs a decode. */
+  hasThumbnails?: boolean;
+}
+
 export interface ImportOptions {
   /** Defaults to the file's base name. */
   fileName?: string;
@@ -16,6 +21,7 @@ export interface ImportOptions {
 }
 
 export interface SystemSettings {
+  /** `limited` shows the newer half of the library, and every asset that the app saved. */
   access: LibraryAccess;
   isOnline: boolean;
   isForeground: boolean;

@@ -1,0 +1,111 @@
+import path from 'node:path';
+import type { AudioPlan, CaptureMetadata, VideoPlan } from '@pare/contracts';
+import { formatIso6709, formatQuickTimeDate, toEpochMs } from '@pare/formats';
+import {
+  buildColorTagFilter,
+  buildInputArguments,
+  buildSeekOptions,
+  buildTimingArguments,
+  formatSeconds,
+  getRangeName,
+} from '../tools/ffmpeg-options';
+
+/** In frame intervals. Keeps timestamp jitter from moving a frame into the previous interval. */
+const JITTER_TOLERANCE = 0.1;
+
+/** Keeps the first frame of each interval of 1 / `frameRateLimit` seconds. */
+function buildFrameDropFilter(frameRateLimit: number): string {
+  const getInterval = (time: string): string =>
+    `floor((${time}-start_t)*${frameRateLimit}+${JITTER_TOLERANCE})`;
+  return `select='eq(n,0)+gt(${getInterval('t')},${getInterval('prev_selected_t')})'`;
+}
+
+function buildFilters(plan: VideoPlan): string[] {
+  const { width, height } = plan.displaySize;
+  return [
+    ...(plan.timeRange ? ['setpts=PTS-STARTPTS'] : []),
+    ...(plan.frameRateLimit ? [buildFrameDropFilter(plan.frameRateLimit)] : []),
+    `scale=${width}:${height}:out_range=${getRangeName(plan.color)}`,
+    `format=${plan.bitDepth === 10 ? 'yuv420p10le' : 'yuv420p'}`,
+    'setsar=1',
+    buildColorTagFilter(plan.color),
+  ];
+}
+
+function buildCodecArguments(plan: VideoPlan): string[] {
+  const keyFrameInterval = Math.max(1, Math.round(plan.keyFrameIntervalSec * plan.framesPerSec));
+  // Rate control divides the bitrate by `fps`, which FFmpeg would set to the source's nominal rate.
+  const parameters = `fps=${Math.round(plan.framesPerSec * 1000)}/1000:keyint=${keyFrameInterval}`;
+  const argumentsByCodec = {
+    h264: [
+      ['-c:v', 'libx264', '-preset', 'veryfast'],
+      ['-x264-params', parameters],
+    ],
+    hevc: [
+      // Apple's players need the hvc1 tag.
+      ['-c:v', 'libx265', '-preset', 'veryfast', '-tag:v', 'hvc1'],
+      ['-x265-params', `${parameters}:open-gop=0:info=0:log-level=error`],
+    ],
+  };
+  return [...argumentsByCodec[plan.codec].flat(), '-b:v', `${Math.round(plan.videoBitsPerSec)}`];
+}
+
+function buildAudioArguments(audio: AudioPlan): string[] {
+  if (audio.mode === 'none') {
+    return [];
+  }
+  const trackArguments = ['-map', `0:a:${audio.trackIndex}`];
+  if (audio.mode === 'copy') {
+    return [...trackArguments, '-c:a', 'copy'];
+  }
+  return [
+    trackArguments,
+    ['-c:a', 'aac', '-b:a', `${Math.round(audio.bitsPerSec)}`],
+    ['-ac', `${audio.channelCount}`, '-ar', `${audio.sampleRateHz}`],
+  ].flat();
+}
+
+/** Writes these tags and none of the source's, some of which would be stale in the copy. */
+function buildMetadataArguments(metadata: CaptureMetadata): string[] {
+  const { capturedAt, location } = metadata;
+  const tags = {
+    creation_time: capturedAt && new Date(toEpochMs(capturedAt)).toISOString(),
+    location: location && formatIso6709(location),
+    'com.apple.quicktime.creationdate': capturedAt && formatQuickTimeDate(capturedAt),
+    'com.apple.quicktime.location.ISO6709': location && formatIso6709(location),
+    'com.apple.quicktime.make': metadata.cameraMake,
+    'com.apple.quicktime.model': metadata.cameraModel,
+  };
+  return [
+    ['-map_metadata', '-1', '-map_chapters', '-1', '-movflags', 'use_metadata_tags+write_colr'],
+    ...Object.entries(tags).map(([key, value]) => (value ? ['-metadata', `${key}=${value}`] : [])),
+  ].flat();
+}
+
+/** FFmpeg's arguments for `plan`. The pixels are rotated upright, so the copy has no matrix. */
+export function buildVideoArguments(
+  plan: VideoPlan,
+  sourcePath: string,
+  outputPath: string,
+): string[] {
+  const { timeRange } = plan;
+  const inputOptions = [
+    ...buildSeekOptions(timeRange?.startSec ?? 0),
+    ...(timeRange ? ['-t', formatSeconds(timeRange.durationSec)] : []),
+  ];
+  return [
+    buildInputArguments({ filePath: sourcePath, info: plan.source }, inputOptions),
+    ['-vf', buildFilters(plan).join(',')],
+    buildCodecArguments(plan),
+    buildTimingArguments(getOutputDurationSec(plan)),
+    buildAudioArguments(plan.audio),
+    buildMetadataArguments(plan.metadata),
+    ['-f', plan.container, path.resolve(outputPath)],
+  ].flat();
+}
+
+export function getOutputDurationSec({ source, timeRange }: VideoPlan): number {
+  return timeRange
+    ? Math.min(timeRange.durationSec, source.durationSec - timeRange.startSec)
+    : source.durationSec;
+}

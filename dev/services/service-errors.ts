@@ -1,0 +1,34 @@
+import { getErrorMessage, PareError, type ErrorCode } from '@pare/contracts';
+
+const CODE_BY_ERRNO: Record<string, ErrorCode> = {
+  ENOENT: 'file-missing',
+  ENOSPC: 'not-enough-space',
+};
+
+export function toPareError(error: unknown, defaultCode: ErrorCode): PareError {
+  if (error instanceof PareError) {
+    return error;
+  }
+  const { code = '', syscall } = error as NodeJS.ErrnoException;
+  // Node's own message for a failed system call contains the file's path.
+  const message = syscall ? `${syscall} failed with ${code}` : getErrorMessage(error);
+  return new PareError(CODE_BY_ERRNO[code] ?? defaultCode, message, { cause: error });
+}
+
+/** Makes every method but `subscribe` reject with a `PareError`, as the contracts require. */
+export function wrapServiceErrors<Service extends object>(
+  service: Service,
+  defaultCode: ErrorCode,
+): Service {
+  const entries = Object.entries(service).map(([methodName, method]) => {
+    const callMethod = async (...parameters: unknown[]): Promise<unknown> => {
+      try {
+        return await method(...parameters);
+      } catch (error) {
+        throw toPareError(error, defaultCode);
+      }
+    };
+    return [methodName, methodName === 'subscribe' ? method : callMethod];
+  });
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,69 @@
+import path from 'node:path';
+import type { SourceAudioCodec, VideoColor, VideoInfo } from '@pare/contracts';
+
+/** Ticks per second. The usual frame rates and phones' time scales divide it. */
+const TIME_SCALE = 90_000;
+const MAX_PACKET_DURATION_TICKS = 2 ** 31 - 1;
+
+export const DECODABLE_AUDIO_CODECS: SourceAudioCodec[] = [
+  'aac',
+  'mp3',
+  'opus',
+  'vorbis',
+  'amr',
+  'pcm',
+  'ac3',
+  'alac',
+  'flac',
+];
+
+export interface VideoFile {
+  filePath: string;
+  info: VideoInfo;
+}
+
+/** FFmpeg's time syntax has no exponent notation. */
+export function formatSeconds(seconds: number): string {
+  return seconds.toFixed(6);
+}
+
+/** Seeks to a presentation time, rather than to an offset from the file's first timestamp. */
+export function buildSeekOptions(timeSec: number): string[] {
+  return timeSec > 0 ? ['-seek_timestamp', '1', '-ss', formatSeconds(timeSec)] : ['-copyts'];
+}
+
+/** Naming the demuxer keeps FFmpeg from reading a file name as a pattern or a playlist. */
+export function buildInputArguments({ filePath, info }: VideoFile, options: string[]): string[] {
+  return [
+    ['-nostdin', '-y', '-loglevel', 'error'],
+    options,
+    ['-f', info.container === 'webm' ? 'matroska' : 'mov', '-i', path.resolve(filePath)],
+    ['-map', `0:V:${info.videoTrackIndex}`],
+  ].flat();
+}
+
+/** Writes each frame at its own timestamp, and presents the last one until `durationSec`. */
+export function buildTimingArguments(durationSec: number): string[] {
+  // FFmpeg 5 loses frame durations in its encoders, so a long last frame would be cut short. The
+  // muxer reads packet durations only to find the track's end, in presentation and decode order.
+  const elapsedTicks = 'max(PTS-STARTPTS\\,DTS-STARTDTS)';
+  const remainingTicks = `${Math.round(durationSec * TIME_SCALE)}-${elapsedTicks}`;
+  const duration = `clip(${remainingTicks}\\,1\\,${MAX_PACKET_DURATION_TICKS})`;
+  return [
+    ['-fps_mode', 'passthrough', '-enc_time_base:v', `1:${TIME_SCALE}`],
+    ['-video_track_timescale', `${TIME_SCALE}`, '-movie_timescale', `${TIME_SCALE}`],
+    ['-bsf:v', `setts=pts=PTS:dts=DTS:duration=${duration}`],
+  ].flat();
+}
+
+export function getRangeName({ isFullRange }: VideoColor): string {
+  return isFullRange ? 'pc' : 'tv';
+}
+
+/** Sets the tags that encoders copy from the frames. It converts no pixel. */
+export function buildColorTagFilter(color: VideoColor): string {
+  return (
+    `setparams=range=${getRangeName(color)}:color_primaries=${color.primaries}` +
+    `:color_trc=${color.transfer}:colorspace=${color.matrix}`
+  );
+}
