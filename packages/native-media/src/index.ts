@@ -1,0 +1,10 @@
+export type * from '../specs/app-environment.nitro';
+export type * from '../specs/cancellation-token.nitro';
+export type * from '../specs/file-bytes.nitro';
+export type * from '../specs/frame-decoder.nitro';
+export type * from '../specs/photo-encoder.nitro';
+export type * from '../specs/photo-library.nitro';
+export type * from '../specs/video-encoder.nitro';
+export { parseNativeError } from './native-error';
+export { createNativeMedia, type NativeMedia } from './native-media';
+export { createViewport } from './viewport';
