@@ -86,7 +86,7 @@ export interface SpacePlanner extends Subscribable {
   getGoal(): SpaceGoal | null;
   /** The fewest items of the latest survey that reach the target, largest savings first. */
   createPlan(request: SpaceRequest): SpacePlan;
-  /** Replaces any goal and starts the first round, with auto-save. `false` if it would be empty. */
+  /** Starts the first round, with auto-save. `false` if it would be empty, or a goal exists. */
   startGoal(request: SpaceRequest): Promise<boolean>;
   /** `false` if the round would be empty, or the previous one is still compressing. */
   startNextRound(): Promise<boolean>;

@@ -1,1 +1,1 @@
-export {};
+export { createLibraryIndex } from './library-index';

@@ -1,0 +1,78 @@
+import type { LedgerService, QueueService, SpaceGoal } from '@pare/contracts';
+
+import { isShallowEqual } from '../library/is-shallow-equal';
+import { createThrottle } from '../library/throttle';
+import { createRecordTable, memoizeLoad, type StorageContext } from '../storage';
+import { computeGoalAmounts, describeGoal, isCompressing } from './goal-progress';
+import { GOAL_RECORD_FORMAT, GOAL_RECORD_ID, type GoalRecord } from './goal-record';
+
+/** A round may save thousands of copies, and the amounts are a sum over all of them. */
+const MIN_UPDATE_INTERVAL_MS = 250;
+
+interface GoalTrackerDependencies {
+  storage: StorageContext;
+  queues: QueueService;
+  ledger: LedgerService;
+  onChange(): void;
+}
+
+/** Stores the goal, and derives its progress from the queue and the ledger. */
+export interface GoalTracker {
+  /** Reads the stored goal, once, and brings its progress up to date. */
+  load(): Promise<void>;
+  getRecord(): GoalRecord | null;
+  setRecord(record: GoalRecord | null): Promise<void>;
+  getGoal(): SpaceGoal | null;
+  dispose(): void;
+}
+
+export function createGoalTracker(dependencies: GoalTrackerDependencies): GoalTracker {
+  const { storage, queues, ledger, onChange } = dependencies;
+  const records = createRecordTable(storage, GOAL_RECORD_FORMAT);
+  const updateTask = createThrottle(updateGoal, MIN_UPDATE_INTERVAL_MS);
+  let record: GoalRecord | null = null;
+  let goal: SpaceGoal | null = null;
+
+  function updateGoal(): void {
+    const next = record && describeGoal(record, computeGoalAmounts(record.jobIds, ledger), queues);
+    if (next === goal || (next && goal && isShallowEqual(next, goal))) return;
+    goal = next;
+    onChange();
+  }
+
+  function handleChange(): void {
+    if (!goal) return;
+    if (isCompressing(queues.getQueueSummary(goal.queueId)) === (goal.step === 'compress')) {
+      updateTask.schedule();
+    } else {
+      updateGoal();
+    }
+  }
+
+  const subscriptions = [queues.subscribe(handleChange), ledger.subscribe(handleChange)];
+
+  const loadRecord = memoizeLoad(async () => {
+    const stored = await records.get(GOAL_RECORD_ID);
+    if (!stored) return;
+    await Promise.all([ledger.refreshReview(), queues.loadQueue(stored.queueId)]);
+    record = stored;
+  });
+
+  return {
+    async load() {
+      await loadRecord();
+      updateGoal();
+    },
+    getRecord: () => record,
+    async setRecord(next) {
+      await (next ? records.set(GOAL_RECORD_ID, next) : records.remove(GOAL_RECORD_ID));
+      record = next;
+      updateGoal();
+    },
+    getGoal: () => goal,
+    dispose() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      updateTask.dispose();
+    },
+  };
+}

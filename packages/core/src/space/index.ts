@@ -1,0 +1,1 @@
+export { createSpacePlanner } from './space-planner';

@@ -1,0 +1,100 @@
+import type {
+  CancellationSignal,
+  Estimator,
+  LibraryIndex,
+  LibraryItem,
+  Preset,
+  QueueService,
+  SpaceCandidate,
+  SpaceSurvey,
+} from '@pare/contracts';
+import { createTimeSlicer } from '@pare/formats';
+
+import { sortDescending } from '../library/sort-descending';
+import { MIN_AUTO_SAVE_SAVING } from '../queue';
+
+const ITEMS_PER_CLOCK_CHECK = 128;
+
+export interface SurveyResult {
+  survey: SpaceSurvey;
+  /** Largest saving first, favourites included. */
+  candidates: readonly SpaceCandidate[];
+}
+
+interface SurveyorDependencies {
+  libraryIndex: LibraryIndex;
+  estimator: Estimator;
+  queues: QueueService;
+}
+
+export type SurveyLibrary = (preset: Preset, signal: CancellationSignal) => Promise<SurveyResult>;
+
+function createEmptySurvey(preset: Preset, isComplete: boolean): SpaceSurvey {
+  const usage = { bytes: 0, savingBytes: 0 };
+  const usageByKind = {
+    video: { ...usage },
+    photo: { ...usage },
+    live: { ...usage },
+    png: { ...usage },
+  };
+  return { ...usage, isComplete, preset, usageByKind, favoriteSavingBytes: 0 };
+}
+
+export function createSurveyor(dependencies: SurveyorDependencies): SurveyLibrary {
+  const { libraryIndex, estimator, queues } = dependencies;
+  // Items are immutable, so each is estimated once for a preset.
+  let candidateByItem = new WeakMap<LibraryItem, SpaceCandidate | null>();
+  let estimatedPreset: Preset | null = null;
+
+  function estimateCandidate(item: LibraryItem, preset: Preset): SpaceCandidate | null {
+    const { outputBytes, encodeSec, losses } = estimator.estimateItem(item, preset);
+    if (!item.details || outputBytes === null) return null;
+    const { id: assetId, bytes: sourceBytes, isFavorite } = item.details;
+    const savingBytes = sourceBytes - outputBytes;
+    if (savingBytes <= sourceBytes * MIN_AUTO_SAVE_SAVING) return null;
+    return { assetId, isFavorite, sourceBytes, savingBytes, encodeSec, losses };
+  }
+
+  function getCandidate(item: LibraryItem, preset: Preset): SpaceCandidate | null {
+    let candidate = candidateByItem.get(item);
+    if (candidate === undefined) {
+      candidate = estimateCandidate(item, preset);
+      candidateByItem.set(item, candidate);
+    }
+    return candidate;
+  }
+
+  return async (preset, signal) => {
+    if (preset !== estimatedPreset) candidateByItem = new WeakMap();
+    estimatedPreset = preset;
+    const slicer = createTimeSlicer(signal);
+    const survey = createEmptySurvey(preset, libraryIndex.getStatus().phase === 'ready');
+    const items = libraryIndex.listItems();
+    const candidates: SpaceCandidate[] = [];
+
+    for (let index = 0; index < items.length; index++) {
+      if (index % ITEMS_PER_CLOCK_CHECK === 0 && slicer.isSliceOver()) {
+        await slicer.yieldToEventLoop();
+      }
+      const { details } = items[index];
+      if (!details || details.isCloudOnly) continue;
+      const usage = survey.usageByKind[details.kind];
+      usage.bytes += details.bytes;
+      survey.bytes += details.bytes;
+
+      if (libraryIndex.isCompressed(details.id) || queues.hasLiveJob(details.id)) continue;
+      const candidate = getCandidate(items[index], preset);
+      if (!candidate) continue;
+      candidates.push(candidate);
+      if (candidate.isFavorite) {
+        survey.favoriteSavingBytes += candidate.savingBytes;
+      } else {
+        usage.savingBytes += candidate.savingBytes;
+        survey.savingBytes += candidate.savingBytes;
+      }
+    }
+
+    await slicer.yieldToEventLoop();
+    return { survey, candidates: sortDescending(candidates, (candidate) => candidate.savingBytes) };
+  };
+}
