@@ -1,9 +1,11 @@
+import { PareError } from '@pare/contracts';
 import { createDecoder } from './decoder/decoder';
 import { createPhotoReader } from './decoder/photo-reader';
 import { createThumbnailWriter } from './decoder/thumbnail';
 import { createEncoder } from './encoder/encoder';
 import { createFiles } from './files';
 import { openKeyValueStore } from './key-value-store';
+import { getAssetFilePath } from './library/asset-record';
 import { createAssetWriter } from './library/asset-writer';
 import { loadCatalog } from './library/catalog';
 import { createDownloader } from './library/downloader';
@@ -52,6 +54,13 @@ export async function openSandbox(
     },
     system: createSystemSimulator(paths, catalog, system),
     importFile: writer.importFile,
+    getAssetUri(assetId) {
+      const record = catalog.getRecord(assetId);
+      if (!record) {
+        throw new PareError('asset-missing', `No asset has the id ${assetId}`);
+      }
+      return paths.toUri(getAssetFilePath(paths, record));
+    },
     resolvePath: paths.resolvePath,
     async terminateRuns() {
       system.prompts.dismissAll();

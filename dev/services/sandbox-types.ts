@@ -67,6 +67,8 @@ export interface Sandbox {
   system: SystemSimulator;
   /** Copies a file into the library and resolves with its asset id. */
   importFile(filePath: string, options?: ImportOptions): Promise<string>;
+  /** The `uri` of an asset's stored file, whatever the app may see. Throws for an unknown id. */
+  getAssetUri(assetId: string): string;
   /** The absolute path of a `uri`. Throws for one outside the sandbox. */
   resolvePath(uri: string): string;
   /** Ends every run, download and prompt as a force-quit would, leaving partial files behind. */

@@ -1,9 +1,8 @@
 import type { HdrTransfer, PixelSize, VideoColor, VideoInfo } from '@pare/contracts';
-import { buildColorTagFilter } from '../tools/ffmpeg-options';
+import { planVideoColor } from '../../../packages/core/src/planning/video-color';
+import { buildColorTagFilter, getMatrixName } from '../tools/ffmpeg-options';
 
 const BT709: VideoColor = { primaries: 1, transfer: 1, matrix: 1, isFullRange: false };
-const MATRIX_NAMES: Record<number, string> = { 1: 'bt709', 5: 'bt601', 6: 'bt601', 9: 'bt2020' };
-const MIN_HD_SHORT_EDGE = 720;
 
 const REFERENCE_WHITE_NITS = 203;
 const PEAK_NITS = 1000;
@@ -37,17 +36,16 @@ function buildToneMapFilters(transfer: HdrTransfer): string[] {
   ];
 }
 
-/** For an untagged video, the guess that players make. */
-function getMatrixName({ color, displaySize }: VideoInfo): string {
-  const isHighDefinition = Math.min(displaySize.width, displaySize.height) >= MIN_HD_SHORT_EDGE;
-  return MATRIX_NAMES[color.matrix] ?? (isHighDefinition ? 'bt709' : 'bt601');
+/** An untagged source must be read with the matrix that its copy is tagged with. */
+function getInputMatrixName(info: VideoInfo): string {
+  return getMatrixName(planVideoColor(info));
 }
 
 /** Scales to `size`, and converts to the full-range pixel format that the next filter takes. */
 export function buildScaleFilter(info: VideoInfo, { width, height }: PixelSize): string {
   return (
     `scale=${width}:${height}:flags=bicubic+accurate_rnd+full_chroma_int` +
-    `:in_color_matrix=${getMatrixName(info)}:out_range=pc`
+    `:in_color_matrix=${getInputMatrixName(info)}:out_range=pc`
   );
 }
 
@@ -59,7 +57,7 @@ export function buildStillFilters(info: VideoInfo, size: PixelSize): string[] {
 
 /** 8-bit BT.709 whatever the source is, so that a browser draws an original and its copy alike. */
 export function buildClipFilters(info: VideoInfo, size: PixelSize): string[] {
-  const inputMatrix = info.hdrTransfer ? 'auto' : getMatrixName(info);
+  const inputMatrix = info.hdrTransfer ? 'auto' : getInputMatrixName(info);
   return [
     ...(info.hdrTransfer ? buildStillFilters(info, size) : []),
     `scale=${size.width}:${size.height}:in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv`,

@@ -7,6 +7,7 @@ import {
   buildSeekOptions,
   buildTimingArguments,
   formatSeconds,
+  getMatrixName,
   getRangeName,
 } from '../tools/ffmpeg-options';
 
@@ -22,10 +23,12 @@ function buildFrameDropFilter(frameRateLimit: number): string {
 
 function buildFilters(plan: VideoPlan): string[] {
   const { width, height } = plan.displaySize;
+  const matrixName = getMatrixName(plan.color);
   return [
     ...(plan.timeRange ? ['setpts=PTS-STARTPTS'] : []),
     ...(plan.frameRateLimit ? [buildFrameDropFilter(plan.frameRateLimit)] : []),
-    `scale=${width}:${height}:out_range=${getRangeName(plan.color)}`,
+    `scale=${width}:${height}:out_range=${getRangeName(plan.color)}` +
+      `:in_color_matrix=${matrixName}:out_color_matrix=${matrixName}`,
     `format=${plan.bitDepth === 10 ? 'yuv420p10le' : 'yuv420p'}`,
     'setsar=1',
     buildColorTagFilter(plan.color),

@@ -5,6 +5,9 @@ import type { SourceAudioCodec, VideoColor, VideoInfo } from '@pare/contracts';
 const TIME_SCALE = 90_000;
 const MAX_PACKET_DURATION_TICKS = 2 ** 31 - 1;
 
+/** The `scale` filter's names, by ITU-T H.273 code point. */
+const MATRIX_NAMES: Record<number, string> = { 1: 'bt709', 5: 'bt601', 6: 'bt601', 9: 'bt2020' };
+
 export const DECODABLE_AUDIO_CODECS: SourceAudioCodec[] = [
   'aac',
   'mp3',
@@ -54,6 +57,10 @@ export function buildTimingArguments(durationSec: number): string[] {
     ['-video_track_timescale', `${TIME_SCALE}`, '-movie_timescale', `${TIME_SCALE}`],
     ['-bsf:v', `setts=pts=PTS:dts=DTS:duration=${duration}`],
   ].flat();
+}
+
+export function getMatrixName({ matrix }: VideoColor): string {
+  return MATRIX_NAMES[matrix] ?? 'auto';
 }
 
 export function getRangeName({ isFullRange }: VideoColor): string {

@@ -1,0 +1,48 @@
+import {
+  getErrorCode,
+  getErrorMessage,
+  PareError,
+  type Engine,
+  type Job,
+  type Preset,
+} from '@pare/contracts';
+import { createMediaPipeline } from '@pare/core';
+import type { Sandbox } from '../services';
+
+/** The jobs of a new queue as they would be just before encoding. The queue is not started. */
+export async function planAssets(
+  sandbox: Sandbox,
+  { queues, capabilities }: Engine,
+  assetIds: string[],
+  preset: Preset,
+): Promise<Job[]> {
+  const pipeline = createMediaPipeline(sandbox.services, capabilities);
+
+  async function planJob(job: Job): Promise<Job> {
+    try {
+      const [lookup] = await sandbox.services.library.lookUpAssets([job.sourceAssetId]);
+      if (lookup.presence !== 'present') {
+        throw new PareError('asset-missing', `The source's presence is ${lookup.presence}`);
+      }
+      const source = { uri: sandbox.getAssetUri(lookup.id), snapshot: lookup.snapshot };
+      const outcome = await pipeline.planWork(source, preset);
+      return outcome.status === 'skipped'
+        ? { ...job, state: 'skipped', skipReason: outcome.reason }
+        : job;
+    } catch (error) {
+      return {
+        ...job,
+        state: 'failed',
+        error: getErrorCode(error),
+        errorDetail: getErrorMessage(error),
+      };
+    }
+  }
+
+  const { queueId } = await queues.createQueue({ assetIds, preset, compressAgain: true });
+  const plannedJobs: Job[] = [];
+  for (const job of queueId === null ? [] : queues.getQueueJobs(queueId)) {
+    plannedJobs.push(await planJob(job));
+  }
+  return plannedJobs;
+}
