@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './elevation';
+export * from './layout';
+export * from './typography';
