@@ -1,0 +1,92 @@
+import { radius, sizes, spacing } from '@pare/design-tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, useTheme } from '../theme/theme';
+import { ButtonRow } from './AppButton';
+import { AppText } from './AppText';
+
+interface SheetProps {
+  title: string;
+  isVisible: boolean;
+  /** The user pressed the backdrop or Android's back button. */
+  onClose: () => void;
+  /** The sheet has left the screen. iOS can present a system prompt only from then on. */
+  onHidden?: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  isVisible,
+  onClose,
+  onHidden,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // The library reads a duration of 0 as "use the default".
+  const durationMs = useReducedMotion() ? 1 : 240;
+  return (
+    <Modal
+      aria-label={title}
+      avoidKeyboard
+      isVisible={isVisible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.55}
+      style={styles.modal}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>
+          <ButtonRow>{footer}</ButtonRow>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+/** Aligns `ListRow`s, which have their own side padding, with the sheet's title. */
+export function SheetRows({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.rows}>{children}</View>;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    maxHeight: '90%',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+  },
+  content: { padding: spacing.lg, paddingTop: spacing.xl, gap: spacing.md },
+  rows: { marginHorizontal: -14 },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+}));

@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { pageStyles, Screen } from '../components/Screen';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { QueueScreen } from '../screens/queue/QueueScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
+import type { ScreenProps } from './routes';
+import { TabBar } from './TabBar';
+
+export function HomeTabs({ navigation, route }: ScreenProps<'Home'>): ReactElement {
+  const { tab, queueId } = route.params;
+  const isLibraryActive = tab === 'library';
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || isLibraryActive) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        navigation.setParams({ tab: 'library' });
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isLibraryActive, navigation]),
+  );
+
+  return (
+    <Screen>
+      {/* The library stays mounted, which keeps its filters and scroll position. */}
+      <View style={isLibraryActive ? pageStyles.fill : styles.hidden}>
+        <LibraryScreen isActive={isLibraryActive} />
+      </View>
+      {tab === 'queue' && <QueueScreen requestedQueueId={queueId} />}
+      {tab === 'review' && <ReviewScreen />}
+      {tab === 'settings' && <AboutScreen />}
+      <TabBar
+        activeTab={tab}
+        onSelect={(nextTab) => navigation.setParams({ tab: nextTab, queueId: undefined })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});
