@@ -1,0 +1,105 @@
+import type { DeletionOutcome, ReviewItem } from '@pare/contracts';
+import { spacing } from '@pare/design-tokens';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { CardSegment } from '../../components/Card';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { pageStyles } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useAppNavigation } from '../../navigation/routes';
+import { getEngine, useEngineState } from '../../stores/engine-store';
+import { runAction } from '../../stores/toast-store';
+import { DeleteButton } from './DeleteButton';
+import { GroupRow } from './GroupRow';
+import { PairActionSheet } from './PairActionSheet';
+import { PairRow } from './PairRow';
+import { groupReviewItems, type ReviewGroup } from './review-groups';
+import { ReviewHeader } from './ReviewHeader';
+
+interface ReviewSection extends ReviewGroup {
+  data: ReviewItem[];
+  hasLabel: boolean;
+  hasGroupRow: boolean;
+}
+
+function createSections(items: readonly ReviewItem[]): ReviewSection[] {
+  return groupReviewItems(items).map((group, index, groups) => ({
+    ...group,
+    data: group.items,
+    hasLabel: groups[index - 1]?.type !== group.type,
+    hasGroupRow: group.type !== 'blocked' && group.items.length > 1,
+  }));
+}
+
+function SectionHeader({ section }: { section: ReviewSection }): ReactElement {
+  const { t } = useTranslation('review');
+  return (
+    <>
+      <View style={section.hasLabel ? styles.label : styles.gap}>
+        {section.hasLabel && <SectionLabel>{t(`sections.${section.type}`)}</SectionLabel>}
+      </View>
+      {section.hasGroupRow && (
+        <CardSegment isFirst isLast={false}>
+          <GroupRow group={section} />
+        </CardSegment>
+      )}
+    </>
+  );
+}
+
+export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation('review');
+  const navigation = useAppNavigation();
+  const review = useEngineState((engine) => engine.ledger.getReview());
+  const sections = useMemo(() => createSections(review.items), [review.items]);
+  const [outcomes, setOutcomes] = useState<DeletionOutcome[]>([]);
+  const [actionItem, setActionItem] = useState<ReviewItem | null>(null);
+
+  useFocusEffect(useCallback(() => runAction(getEngine().ledger.refreshReview()), []));
+
+  const placeholder = review.isLoaded ? (
+    <EmptyState
+      icon="check-decagram-outline"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{
+        label: t('empty.action'),
+        onPress: () => navigation.popTo('Home', { tab: 'library' }),
+      }}
+    />
+  ) : (
+    <LoadingState message={t('loading')} />
+  );
+
+  return (
+    <>
+      <SectionList<ReviewItem, ReviewSection>
+        sections={sections}
+        keyExtractor={(item) => item.entry.jobId}
+        renderSectionHeader={({ section }) => <SectionHeader section={section} />}
+        renderItem={({ item, index, section }) => (
+          <CardSegment
+            isFirst={index === 0 && !section.hasGroupRow}
+            isLast={index === section.data.length - 1}
+          >
+            <PairRow item={item} onShowActions={setActionItem} />
+          </CardSegment>
+        )}
+        ListHeaderComponent={<ReviewHeader review={review} outcomes={outcomes} />}
+        ListEmptyComponent={placeholder}
+        stickySectionHeadersEnabled={false}
+        windowSize={5}
+        contentContainerStyle={pageStyles.listContent}
+      />
+      {review.items.length > 0 && <DeleteButton items={review.items} onOutcomes={setOutcomes} />}
+      {actionItem && <PairActionSheet item={actionItem} onHidden={() => setActionItem(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { paddingVertical: spacing.md },
+  gap: { height: spacing.sm },
+});
