@@ -27,6 +27,8 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['test/browser/**/*.test.ts'],
+          globalSetup: ['test/browser/support/global-setup.ts'],
+          expect: { poll: { timeout: 60_000 } },
           // Video playback needs a free core, so these run after the tests that encode.
           sequence: { groupOrder: 1 },
           ...SLOW_TEST_TIMEOUTS,

@@ -1,0 +1,19 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* Phones draw scroll indicators over the content, not beside it. */
+* {
+  scrollbar-width: none;
+}
