@@ -1,1 +1,2 @@
-export {};
+export { hasSamePngSamples } from './compare-samples';
+export { optimizePng } from './optimize-png';
