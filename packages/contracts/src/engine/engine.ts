@@ -1,6 +1,7 @@
+import type { CancellationSignal } from '../cancellation';
 import type { EncoderCapabilities } from '../services/encoder';
 import type { LibraryAccess } from '../services/media-library';
-import type { CancellationSignal, Subscribable } from '../subscription';
+import type { Subscribable } from '../subscription';
 import type { Estimator } from './estimator';
 import type { LedgerService } from './ledger-service';
 import type { LibraryIndex } from './library-index';
