@@ -39,6 +39,8 @@ export interface LedgerEntry {
   isInAppAlbum: boolean;
   /** The latest attempt. */
   deletion: OriginalDeletion | null;
+  /** The deleted original's space has been seen to return, or its 30 days are over. */
+  isSpaceFreed: boolean;
 }
 
 export const DELETION_BLOCKERS = [

@@ -1,7 +1,7 @@
 import type { DiagnosticsLog, KeyValueStore } from '@pare/contracts';
 import * as v from 'valibot';
 
-import { mapBatches } from './batches';
+import { forEachBatch, mapBatches } from './batches';
 
 /** Small enough that an interpreter validates one batch of the largest records within a frame. */
 const RECORDS_PER_BATCH = 50;
@@ -94,13 +94,13 @@ export function createRecordTable<Value>(
     },
     set: (id, value) => store.set(getKey(id), { version: currentVersion, value }),
     async setMany(entries) {
-      await mapBatches(entries, RECORDS_PER_BATCH, (batch) =>
+      await forEachBatch(entries, RECORDS_PER_BATCH, (batch) =>
         Promise.all(batch.map(([id, value]) => table.set(id, value))),
       );
     },
     remove: (id) => store.remove(getKey(id)),
     async removeAll(idPrefix) {
-      await mapBatches(await table.listIds(idPrefix), RECORDS_PER_BATCH, (ids) =>
+      await forEachBatch(await table.listIds(idPrefix), RECORDS_PER_BATCH, (ids) =>
         Promise.all(ids.map(table.remove)),
       );
     },

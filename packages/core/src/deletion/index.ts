@@ -1,0 +1,1 @@
+export { OriginalDeleter } from './original-deleter';

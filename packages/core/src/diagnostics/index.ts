@@ -1,0 +1,1 @@
+export { createDiagnosticsLog, logFailure, type ManagedLog } from './diagnostics-log';

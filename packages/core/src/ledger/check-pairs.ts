@@ -1,0 +1,102 @@
+import { type AssetLookup, type DeletionBlocker, type LedgerEntry, LOSSES } from '@pare/contracts';
+
+import { logFailure } from '../diagnostics';
+import type { EngineContext } from '../engine/context';
+import { type AttributeComparison, compareAttributes } from './compare-attributes';
+import { isSameFingerprint } from './fingerprint';
+import type { Ledger, PairStatus } from './ledger';
+import { isOriginalDeleted, type LedgerRecord } from './ledger-record';
+
+/** The most that one call of `checkPairs` should get: a lookup takes milliseconds an asset on iOS. */
+export const PAIRS_PER_LOOKUP = 100;
+
+interface PairCheck {
+  status: PairStatus;
+  /** `null` unless both assets are present and unchanged. */
+  attributes: AttributeComparison | null;
+}
+
+function getAssetIds({ original, copy }: LedgerEntry): string[] {
+  return [original.assetId, copy.assetId];
+}
+
+function evaluatePair(record: LedgerRecord, [original, copy]: AssetLookup[]): PairCheck {
+  const { entry, carriedAttributes } = record;
+  const createCheck = (
+    blocker: DeletionBlocker | null,
+    attributes: AttributeComparison | null = null,
+  ): PairCheck => ({
+    status: {
+      originalPresence: original.presence,
+      copyPresence: copy.presence,
+      isOriginalCloudOnly: original.presence === 'present' && original.snapshot.details.isCloudOnly,
+      blocker,
+    },
+    attributes,
+  });
+
+  if (original.presence === 'missing') return createCheck('original-missing');
+  if (copy.presence === 'missing') return createCheck('copy-missing');
+  if (original.presence !== 'present' || copy.presence !== 'present') {
+    return createCheck('presence-unknown');
+  }
+  if (!isSameFingerprint(original.snapshot.fingerprint, entry.original.fingerprint)) {
+    return createCheck('original-changed');
+  }
+  if (!isSameFingerprint(copy.snapshot.fingerprint, entry.copy.fingerprint)) {
+    return createCheck('copy-changed');
+  }
+  const attributes = compareAttributes(
+    original.snapshot.attributes,
+    copy.snapshot.attributes,
+    carriedAttributes,
+  );
+  return createCheck(attributes.carried ? null : 'metadata-not-carried', attributes);
+}
+
+function recordCheck(ledger: Ledger, jobId: string, { status, attributes }: PairCheck): void {
+  const { entry, carriedAttributes } = ledger.getRecord(jobId);
+  ledger.setStatus(jobId, status);
+
+  const isRestored = isOriginalDeleted(entry) && status.originalPresence === 'present';
+  if (isRestored) {
+    ledger.updateRecord(
+      jobId,
+      { deletion: null, isSpaceFreed: false },
+      { spaceBaseline: null, isDismissed: false },
+    );
+  }
+
+  if (!attributes) return;
+  const allLosses = [...entry.report.losses, ...attributes.losses];
+  const losses = LOSSES.filter((loss) => allLosses.includes(loss));
+  const carried = attributes.carried ?? carriedAttributes;
+  if (JSON.stringify([losses, carried]) !== JSON.stringify([entry.losses, carriedAttributes])) {
+    ledger.updateRecord(jobId, { losses }, { carriedAttributes: carried });
+  }
+}
+
+/**
+ * Looks both assets of each pair up, carries changed attributes to the copy, and records the pair's
+ * blocker and losses in `ledger`. The caller commits the changes.
+ */
+export async function checkPairs(
+  { services: { library }, log }: EngineContext,
+  ledger: Ledger,
+  jobIds: readonly string[],
+): Promise<void> {
+  const assetIds = jobIds.flatMap((jobId) => getAssetIds(ledger.getRecord(jobId).entry));
+  const lookups = await library.lookUpAssets(assetIds);
+
+  for (const [index, jobId] of jobIds.entries()) {
+    const record = ledger.getRecord(jobId);
+    let check = evaluatePair(record, lookups.slice(index * 2, index * 2 + 2));
+    if (check.attributes?.update) {
+      await library
+        .updateAttributes(record.entry.copy.assetId, check.attributes.update)
+        .catch(logFailure(log, 'attribute-update-failed'));
+      check = evaluatePair(record, await library.lookUpAssets(getAssetIds(record.entry)));
+    }
+    recordCheck(ledger, jobId, check);
+  }
+}

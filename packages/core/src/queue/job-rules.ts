@@ -1,0 +1,37 @@
+import { getErrorCode, getErrorMessage, type Job } from '@pare/contracts';
+
+/** The fraction of the source that a copy must save to be saved without the user looking at it. */
+export const MIN_AUTO_SAVE_SAVING = 0.1;
+
+export const MAX_CONSECUTIVE_CRASHES = 3;
+
+export const NO_ERROR: Partial<Job> = { error: null, errorDetail: null, mismatchedProperties: [] };
+
+export const NO_OUTPUT: Partial<Job> = { tempOutputPath: null, outputBytes: null, report: null };
+
+export const REQUEUED: Partial<Job> = { ...NO_ERROR, ...NO_OUTPUT, state: 'queued' };
+
+export function toErrorFields(error: unknown): Partial<Job> {
+  return { error: getErrorCode(error), errorDetail: getErrorMessage(error) };
+}
+
+/** Auto-save and Save all leave such a copy for the user to judge. */
+export function needsComparison(job: Job): boolean {
+  if (job.state !== 'encoded' || job.outputBytes === null) return false;
+  const savesTooLittle = job.sourceBytes - job.outputBytes < job.sourceBytes * MIN_AUTO_SAVE_SAVING;
+  return savesTooLittle || job.report?.quality?.isLowQuality === true;
+}
+
+export function canSaveUnseen(job: Job): boolean {
+  return job.state === 'encoded' && !needsComparison(job);
+}
+
+/** A save that has failed is repeated only when the user asks. */
+export function canAutoSave(job: Job): boolean {
+  return canSaveUnseen(job) && job.error === null;
+}
+
+/** The library cannot tell yet whether the job's copy was saved. */
+export function isParked(job: Job): boolean {
+  return job.state === 'saving' && job.error !== null;
+}

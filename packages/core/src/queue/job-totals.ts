@@ -1,0 +1,46 @@
+import { type Job, JOB_STATES, type JobState } from '@pare/contracts';
+
+import { canAutoSave, canSaveUnseen, isParked } from './job-rules';
+import { LIVE_STATES, REMAINING_STATES } from './job-transitions';
+
+/** Running sums over a queue's jobs, so that no change of a job has to visit the others. */
+export class JobTotals {
+  countByState = Object.fromEntries(JOB_STATES.map((state) => [state, 0])) as Record<
+    JobState,
+    number
+  >;
+  liveCount = 0;
+  remainingCount = 0;
+  saveAllCount = 0;
+  autoSaveCount = 0;
+  parkedCount = 0;
+  sourceBytes = 0;
+  remainingSourceBytes = 0;
+  unsavedOutputBytes = 0;
+  savedBytes = 0;
+
+  addJob(job: Job): void {
+    this.applyJob(job, 1);
+  }
+
+  removeJob(job: Job): void {
+    this.applyJob(job, -1);
+  }
+
+  private applyJob(job: Job, sign: 1 | -1): void {
+    const { state, sourceBytes, outputBytes } = job;
+    this.countByState[state] += sign;
+    this.sourceBytes += sign * sourceBytes;
+    if (LIVE_STATES.includes(state)) this.liveCount += sign;
+    if (canSaveUnseen(job)) this.saveAllCount += sign;
+    if (canAutoSave(job)) this.autoSaveCount += sign;
+    if (isParked(job)) this.parkedCount += sign;
+    if (REMAINING_STATES.includes(state)) {
+      this.remainingCount += sign;
+      this.remainingSourceBytes += sign * sourceBytes;
+    }
+    if (outputBytes === null || state === 'discarded') return;
+    this.savedBytes += sign * (sourceBytes - outputBytes);
+    if (state !== 'saved') this.unsavedOutputBytes += sign * outputBytes;
+  }
+}

@@ -1,0 +1,1 @@
+export { createSettingsService, type ManagedSettings } from './settings-service';
