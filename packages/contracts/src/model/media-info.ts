@@ -74,6 +74,8 @@ export interface ImageInfo {
   /** Says nothing about the pixels: `Decoder.hasTransparentPixel` does. */
   hasAlphaChannel: boolean;
   hasDepth: boolean;
+  /** Further independent pictures, which a copy omits: a multi-page TIFF or a HEIF collection. */
+  hasExtraImages: boolean;
   isAnimated: boolean;
   isSpatial: boolean;
   /** Size of a motion photo's embedded video; 0 without one. */

@@ -21,6 +21,7 @@ export type MediaProperty = (typeof MEDIA_PROPERTIES)[number];
 export const LOSSES = [
   'motion',
   'depth',
+  'extra-images',
   'extra-video-tracks',
   'extra-audio-tracks',
   'surround-sound',
