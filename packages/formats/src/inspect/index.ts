@@ -1,1 +1,2 @@
-export {};
+export { getAssetFlags } from './asset-flags';
+export { inspectMedia } from './inspect-media';

@@ -1,0 +1,104 @@
+import type { ByteSource } from '@pare/contracts';
+import { findSignature } from '../../binary/byte-source';
+import { concatBytes, hasSignature } from '../../binary/bytes';
+import { createTruncatedError } from '../../binary/format-errors';
+import { EXIF_SIGNATURE, MARKER_BYTES } from '../../containers/jpeg-segments';
+import { parseExifBlock } from '../../metadata/exif-reader';
+import { hasSamsungBlock, readSamsungTrailer, SAMSUNG_BLOCK_TYPE } from '../samsung-trailer';
+import { type ColorModel, getImageColor } from './image-color';
+import { findAppendedImages } from './jpeg-appended-images';
+import { type JpegHeader, readJpegHeader, readJpegXmp, readSegmentPayloads } from './jpeg-header';
+import {
+  type ByteRange,
+  findDeclaredVideo,
+  findUndeclaredVideo,
+  isVideoAnnounced,
+} from './motion-photo';
+import { exceedsPixelLimit, type ParsedImage } from './parsed-image';
+
+const END_OF_IMAGE = '\xff\xd9';
+const ICC_SIGNATURE = 'ICC_PROFILE\0';
+const ICC_SEQUENCE_BYTES = 2;
+const COLOR_MODELS: Record<number, ColorModel | undefined> = { 1: 'gray', 4: 'cmyk' };
+/** The namespaces of GDepth and Dynamic Depth, Xiaomi's element, and a container item. */
+const DEPTH_XMP_PATTERN = /depthmap|:Semantic(=["']|>)Depth/i;
+
+async function endsWithEndMarker(source: ByteSource): Promise<boolean> {
+  return hasSignature(await source.read(source.size - MARKER_BYTES, MARKER_BYTES), END_OF_IMAGE);
+}
+
+/**
+ * JPEG states no length for its image data, so only a search for the end marker tells a truncated
+ * file from one with a vendor's trailer. Returns the video in that trailer, if it has one.
+ */
+async function searchTrailer(source: ByteSource, scanOffset: number): Promise<ByteRange | null> {
+  const markerOffset = await findSignature(source, END_OF_IMAGE, scanOffset);
+  if (markerOffset === null) throw createTruncatedError('The file ends inside its JPEG image data');
+  return findUndeclaredVideo(source, markerOffset + MARKER_BYTES);
+}
+
+/** XMP outlives the depth map that it announces, so the data must be in it or after the image. */
+async function hasAnnouncedDepth(
+  source: ByteSource,
+  header: JpegHeader,
+  xmp: string,
+): Promise<boolean> {
+  if (xmp.includes('GDepth:Data')) return true;
+  if (!DEPTH_XMP_PATTERN.test(xmp)) return false;
+  const markerOffset = await findSignature(source, END_OF_IMAGE, header.scanOffset);
+  return markerOffset !== null && markerOffset + MARKER_BYTES < source.size;
+}
+
+async function readAppendedContent(
+  source: ByteSource,
+  header: JpegHeader,
+  xmp: string,
+): Promise<Partial<ParsedImage>> {
+  const samsungBlocks = await readSamsungTrailer(source);
+  let video = await findDeclaredVideo(source, xmp, samsungBlocks);
+  const imagesEnd = Math.min(
+    video?.offset ?? source.size,
+    ...samsungBlocks.map(({ offset }) => offset),
+  );
+  const images = await findAppendedImages(source, header, xmp, imagesEnd);
+  const roles = images.map(({ role }) => role);
+  // Cardboard Camera and VR180 keep the right eye's panorama in the XMP.
+  const isSpatial =
+    roles.includes('stereo-view') || (xmp.includes('GImage:Data') && xmp.includes('GPano:'));
+
+  // A trailer that is located from the end of the file proves that the file is complete.
+  const isEndKnown =
+    imagesEnd < source.size || (!isVideoAnnounced(xmp) && (await endsWithEndMarker(source)));
+  if (!isEndKnown && !isSpatial) {
+    const lastScanOffset = Math.max(...[header, ...images].map(({ scanOffset }) => scanOffset));
+    video = await searchTrailer(source, lastScanOffset);
+  }
+  return {
+    isSpatial,
+    hasGainMap: roles.includes('gain-map'),
+    hasDepth:
+      roles.includes('depth') ||
+      hasSamsungBlock(samsungBlocks, SAMSUNG_BLOCK_TYPE.depthMap) ||
+      (await hasAnnouncedDepth(source, header, xmp)),
+    embeddedVideoBytes: video?.length ?? 0,
+  };
+}
+
+export async function parseJpeg(source: ByteSource): Promise<ParsedImage> {
+  const header = await readJpegHeader(source, 0);
+  const exifParts = await readSegmentPayloads(source, header, EXIF_SIGNATURE);
+  const iccParts = await readSegmentPayloads(source, header, ICC_SIGNATURE);
+  const xmp = await readJpegXmp(source, header);
+  return {
+    storedSize: header.size,
+    bitDepth: header.bitDepth,
+    ...getImageColor({
+      model: COLOR_MODELS[header.componentCount] ?? 'rgb',
+      iccProfile: concatBytes(iccParts.map(({ bytes }) => bytes.subarray(ICC_SEQUENCE_BYTES))),
+    }),
+    // A padding byte follows the signature. An oversized block continues in a second segment.
+    exif: await parseExifBlock(concatBytes(exifParts.map(({ bytes }) => bytes.subarray(1)))),
+    xmp,
+    ...(exceedsPixelLimit(header.size) ? {} : await readAppendedContent(source, header, xmp)),
+  };
+}
