@@ -1,8 +1,9 @@
+import type { CancellationSignal } from '../cancellation';
 import type { ErrorCode } from '../errors';
 import type { Album, Asset, AssetDetails } from '../model/asset';
 import type { MediaKind, TriState } from '../model/media';
 import type { MediaInfo } from '../model/media-info';
-import type { CancellationSignal, Subscribable } from '../subscription';
+import type { Subscribable } from '../subscription';
 
 export interface Inspection {
   info: MediaInfo;
@@ -77,8 +78,8 @@ export interface LibraryIndex extends Subscribable {
    */
   isCompressed(assetId: string): boolean;
   /**
-   * Answers from what is indexed so far. For the same `query` object it resolves with the same
-   * view until the result may have changed, so it can be called after every notification.
+   * Answers from what is indexed so far. For the same `query` object it returns the same
+   * promise until the result may have changed, so it can be called after every notification.
    */
   queryItems(query: LibraryQuery): Promise<LibraryView>;
   /** Every item indexed so far, newest first. */

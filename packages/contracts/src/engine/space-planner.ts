@@ -8,6 +8,8 @@ export interface SpaceUsage {
   bytes: number;
   /** What compressing could free, favourites spared. */
   savingBytes: number;
+  /** What including favourites would add to `savingBytes`. */
+  favoriteSavingBytes: number;
 }
 
 /** Where the library's space is, and how much of it the default preset could free. */
@@ -16,8 +18,8 @@ export interface SpaceSurvey extends SpaceUsage {
   isComplete: boolean;
   preset: Preset;
   usageByKind: Record<MediaKind, SpaceUsage>;
-  /** What including favourites would add to `savingBytes`. */
-  favoriteSavingBytes: number;
+  /** Largest saving first, favourites included. */
+  candidates: readonly SpaceCandidate[];
 }
 
 export interface SpaceRequest {
@@ -84,8 +86,8 @@ export interface SpacePlanner extends Subscribable {
   getFreeBytes(): number | null;
   /** The goal in progress. It survives a relaunch. */
   getGoal(): SpaceGoal | null;
-  /** The fewest items of the latest survey that reach the target, largest savings first. */
-  createPlan(request: SpaceRequest): SpacePlan;
+  /** The fewest items that reach the target, largest savings first. */
+  createPlan(request: SpaceRequest, survey: SpaceSurvey, freeBytes: number | null): SpacePlan;
   /** Starts the first round, with auto-save. `false` if it would be empty, or a goal exists. */
   startGoal(request: SpaceRequest): Promise<boolean>;
   /** `false` if the round would be empty, or the previous one is still compressing. */

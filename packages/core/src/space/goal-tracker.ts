@@ -23,6 +23,7 @@ export interface GoalTracker {
   getRecord(): GoalRecord | null;
   setRecord(record: GoalRecord | null): Promise<void>;
   getGoal(): SpaceGoal | null;
+  wasAttempted(assetId: string): boolean;
   dispose(): void;
 }
 
@@ -31,6 +32,7 @@ export function createGoalTracker(dependencies: GoalTrackerDependencies): GoalTr
   const records = createRecordTable(storage, GOAL_RECORD_FORMAT);
   const updateTask = createThrottle(updateGoal, MIN_UPDATE_INTERVAL_MS);
   let record: GoalRecord | null = null;
+  let attemptedAssetIds = new Set<string>();
   let goal: SpaceGoal | null = null;
 
   function updateGoal(): void {
@@ -38,6 +40,12 @@ export function createGoalTracker(dependencies: GoalTrackerDependencies): GoalTr
     if (next === goal || (next && goal && isShallowEqual(next, goal))) return;
     goal = next;
     onChange();
+  }
+
+  function applyRecord(next: GoalRecord | null): void {
+    record = next;
+    attemptedAssetIds = new Set(next?.attemptedAssetIds);
+    updateGoal();
   }
 
   function handleChange(): void {
@@ -55,7 +63,7 @@ export function createGoalTracker(dependencies: GoalTrackerDependencies): GoalTr
     const stored = await records.get(GOAL_RECORD_ID);
     if (!stored) return;
     await Promise.all([ledger.refreshReview(), queues.loadQueue(stored.queueId)]);
-    record = stored;
+    applyRecord(stored);
   });
 
   return {
@@ -66,10 +74,10 @@ export function createGoalTracker(dependencies: GoalTrackerDependencies): GoalTr
     getRecord: () => record,
     async setRecord(next) {
       await (next ? records.set(GOAL_RECORD_ID, next) : records.remove(GOAL_RECORD_ID));
-      record = next;
-      updateGoal();
+      applyRecord(next);
     },
     getGoal: () => goal,
+    wasAttempted: (assetId) => attemptedAssetIds.has(assetId),
     dispose() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       updateTask.dispose();

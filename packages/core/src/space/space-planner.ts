@@ -8,7 +8,7 @@ import {
   type QueueService,
   type Services,
   type SettingsService,
-  type SpacePlan,
+  type SpaceSurvey,
   type SpacePlanner,
   type SpaceRequest,
   type Subscribable,
@@ -18,8 +18,8 @@ import pLimit from 'p-limit';
 
 import { createThrottle } from '../library/throttle';
 import { createGoalTracker } from './goal-tracker';
-import { planRounds } from './plan-rounds';
-import { createSurveyor, type SurveyResult } from './surveyor';
+import { createPlan } from './create-plan';
+import { createSurveyor } from './surveyor';
 
 const MIN_SURVEY_INTERVAL_MS = 500;
 
@@ -40,21 +40,21 @@ interface SpacePlannerDependencies {
 export function createSpacePlanner(
   dependencies: SpacePlannerDependencies,
 ): SpacePlanner & { dispose(): void } {
-  const { services, libraryIndex, queues, ledger, settings, log } = dependencies;
+  const { services, libraryIndex, estimator, queues, ledger, settings, log } = dependencies;
   const emitter = createEmitter();
   const controller = new AbortController();
   const storage = { store: services.store, log };
   const tracker = createGoalTracker({ storage, queues, ledger, onChange: emitter.emit });
-  const surveyLibrary = createSurveyor(dependencies);
+  const surveyLibrary = createSurveyor({ libraryIndex, estimator, isExcluded });
   const surveyTask = createThrottle(updateSurvey, MIN_SURVEY_INTERVAL_MS);
   const runExclusive = pLimit(1);
   let subscriptions: Unsubscribe[] | null = null;
-  let surveyResult: SurveyResult | null = null;
+  let survey: SpaceSurvey | null = null;
   let freeBytes: number | null = null;
 
   async function updateSurvey(): Promise<void> {
     try {
-      surveyResult = await surveyLibrary(settings.getDefaultPreset(), controller.signal);
+      survey = await surveyLibrary(settings.getDefaultPreset(), controller.signal);
       emitter.emit();
     } catch (error) {
       if (controller.signal.aborted) return;
@@ -76,12 +76,12 @@ export function createSpacePlanner(
     emitter.emit();
   }
 
-  function createPlan({ targetBytes, includeFavorites }: SpaceRequest): SpacePlan {
-    const attemptedIds = new Set(tracker.getRecord()?.attemptedAssetIds);
-    const candidates = (surveyResult?.candidates ?? []).filter(
-      ({ assetId, isFavorite }) => (includeFavorites || !isFavorite) && !attemptedIds.has(assetId),
+  function isExcluded(assetId: string): boolean {
+    return (
+      libraryIndex.isCompressed(assetId) ||
+      queues.hasLiveJob(assetId) ||
+      tracker.wasAttempted(assetId)
     );
-    return planRounds(candidates, targetBytes, freeBytes ?? Infinity);
   }
 
   /** Cached details do not show that an item has since moved to the cloud, or that it is HDR. */
@@ -89,7 +89,8 @@ export function createSpacePlanner(
     await measureFreeSpace();
     for (let pass = 0; ; pass++) {
       await surveyTask.runNow();
-      const assetIds = (createPlan(request).rounds[0] ?? []).map(({ assetId }) => assetId);
+      const round = (survey && createPlan(request, survey, freeBytes).rounds[0]) ?? [];
+      const assetIds = round.map(({ assetId }) => assetId);
       const uninspectedIds = assetIds
         .slice(0, INSPECTED_ITEMS_PER_PASS)
         .filter((assetId) => !libraryIndex.getItem(assetId)?.inspection);
@@ -126,6 +127,7 @@ export function createSpacePlanner(
     if (!record) return;
     await queues.cancelQueue(record.queueId);
     await tracker.setRecord(null);
+    surveyTask.schedule();
   }
 
   return {
@@ -143,7 +145,7 @@ export function createSpacePlanner(
       if (tracker.getRecord()) await ledger.refreshReview();
       await Promise.all([tracker.load(), measureFreeSpace()]);
     },
-    getSurvey: () => surveyResult?.survey ?? null,
+    getSurvey: () => survey,
     getFreeBytes: () => freeBytes,
     getGoal: tracker.getGoal,
     createPlan,

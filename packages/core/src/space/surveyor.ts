@@ -4,7 +4,6 @@ import type {
   LibraryIndex,
   LibraryItem,
   Preset,
-  QueueService,
   SpaceCandidate,
   SpaceSurvey,
 } from '@pare/contracts';
@@ -15,33 +14,27 @@ import { MIN_AUTO_SAVE_SAVING } from '../queue';
 
 const ITEMS_PER_CLOCK_CHECK = 128;
 
-export interface SurveyResult {
-  survey: SpaceSurvey;
-  /** Largest saving first, favourites included. */
-  candidates: readonly SpaceCandidate[];
-}
-
 interface SurveyorDependencies {
   libraryIndex: LibraryIndex;
   estimator: Estimator;
-  queues: QueueService;
+  isExcluded(assetId: string): boolean;
 }
 
-export type SurveyLibrary = (preset: Preset, signal: CancellationSignal) => Promise<SurveyResult>;
+export type SurveyLibrary = (preset: Preset, signal: CancellationSignal) => Promise<SpaceSurvey>;
 
 function createEmptySurvey(preset: Preset, isComplete: boolean): SpaceSurvey {
-  const usage = { bytes: 0, savingBytes: 0 };
+  const usage = { bytes: 0, savingBytes: 0, favoriteSavingBytes: 0 };
   const usageByKind = {
     video: { ...usage },
     photo: { ...usage },
     live: { ...usage },
     png: { ...usage },
   };
-  return { ...usage, isComplete, preset, usageByKind, favoriteSavingBytes: 0 };
+  return { ...usage, isComplete, preset, usageByKind, candidates: [] };
 }
 
 export function createSurveyor(dependencies: SurveyorDependencies): SurveyLibrary {
-  const { libraryIndex, estimator, queues } = dependencies;
+  const { libraryIndex, estimator, isExcluded } = dependencies;
   // Items are immutable, so each is estimated once for a preset.
   let candidateByItem = new WeakMap<LibraryItem, SpaceCandidate | null>();
   let estimatedPreset: Preset | null = null;
@@ -82,19 +75,19 @@ export function createSurveyor(dependencies: SurveyorDependencies): SurveyLibrar
       usage.bytes += details.bytes;
       survey.bytes += details.bytes;
 
-      if (libraryIndex.isCompressed(details.id) || queues.hasLiveJob(details.id)) continue;
+      if (isExcluded(details.id)) continue;
       const candidate = getCandidate(items[index], preset);
       if (!candidate) continue;
       candidates.push(candidate);
-      if (candidate.isFavorite) {
-        survey.favoriteSavingBytes += candidate.savingBytes;
-      } else {
-        usage.savingBytes += candidate.savingBytes;
-        survey.savingBytes += candidate.savingBytes;
-      }
+      const total = candidate.isFavorite ? 'favoriteSavingBytes' : 'savingBytes';
+      usage[total] += candidate.savingBytes;
+      survey[total] += candidate.savingBytes;
     }
 
     await slicer.yieldToEventLoop();
-    return { survey, candidates: sortDescending(candidates, (candidate) => candidate.savingBytes) };
+    return {
+      ...survey,
+      candidates: sortDescending(candidates, (candidate) => candidate.savingBytes),
+    };
   };
 }

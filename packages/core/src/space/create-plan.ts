@@ -1,4 +1,10 @@
-import { LIMITS, type SpaceCandidate, type SpacePlan } from '@pare/contracts';
+import {
+  LIMITS,
+  type SpaceCandidate,
+  type SpacePlan,
+  type SpaceRequest,
+  type SpaceSurvey,
+} from '@pare/contracts';
 
 import { getRequiredBytes } from '../queue';
 
@@ -43,14 +49,13 @@ function selectRound(
   return { round, remainingCandidates: deferred.concat(candidates.slice(index)) };
 }
 
-/** `candidates` are sorted by saving, largest first. */
-export function planRounds(
-  candidates: readonly SpaceCandidate[],
-  targetBytes: number,
-  freeBytes: number,
+export function createPlan(
+  { targetBytes, includeFavorites }: SpaceRequest,
+  { candidates }: Pick<SpaceSurvey, 'candidates'>,
+  freeBytes: number | null,
 ): SpacePlan {
   const rounds: SpaceCandidate[][] = [];
-  let unplanned = candidates;
+  let unplanned = candidates.filter((candidate) => includeFavorites || !candidate.isFavorite);
   let savingBytes = 0;
   let encodeSec = 0;
 
@@ -58,7 +63,7 @@ export function planRounds(
     const { round, remainingCandidates } = selectRound(
       unplanned,
       targetBytes - savingBytes,
-      freeBytes + savingBytes,
+      (freeBytes ?? Infinity) + savingBytes,
     );
     if (round.length === 0) {
       const shortfall = unplanned.length > 0 ? 'not-enough-space' : 'too-few-items';

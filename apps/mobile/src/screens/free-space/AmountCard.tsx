@@ -1,0 +1,74 @@
+import { sizes, spacing } from '@pare/design-tokens';
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { useTheme } from '../../theme/theme';
+import { formatBytes } from '../../utils/format';
+
+interface AmountCardProps {
+  amounts: readonly number[];
+  selectedIndex: number;
+  onChange: (bytes: number) => void;
+}
+
+export function AmountCard({ amounts, selectedIndex, onChange }: AmountCardProps): ReactElement {
+  const { t } = useTranslation('freeSpace');
+  const { colors } = useTheme();
+  const lastIndex = amounts.length - 1;
+  const amountText = formatBytes(amounts[selectedIndex]);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.stepper}>
+        <IconButton
+          isFilled
+          icon="minus"
+          label={t('amount.less')}
+          isDisabled={selectedIndex === 0}
+          onPress={() => onChange(amounts[selectedIndex - 1])}
+        />
+        <View aria-live="polite" style={styles.amount}>
+          <AppText variant="largeTitle">{amountText}</AppText>
+          <AppText variant="caption" color="muted" style={styles.caption}>
+            {t(selectedIndex === lastIndex ? 'amount.everything' : 'amount.outOf', {
+              size: formatBytes(amounts[lastIndex]),
+            })}
+          </AppText>
+        </View>
+        <IconButton
+          isFilled
+          icon="plus"
+          label={t('amount.more')}
+          isDisabled={selectedIndex === lastIndex}
+          onPress={() => onChange(amounts[selectedIndex + 1])}
+        />
+      </View>
+      {lastIndex > 0 && (
+        <Slider
+          accessibilityLabel={t('amount.title')}
+          aria-valuenow={selectedIndex}
+          aria-valuetext={amountText}
+          maximumValue={lastIndex}
+          step={1}
+          value={selectedIndex}
+          onValueChange={(index) => onChange(amounts[Math.round(index)])}
+          minimumTrackTintColor={colors.action}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.action}
+          style={styles.slider}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  amount: { flex: 1, alignItems: 'center' },
+  caption: { textAlign: 'center' },
+  slider: { height: sizes.touchTarget, marginBottom: -spacing.sm },
+});
