@@ -31,7 +31,7 @@ export interface PhotoRequest {
 export interface PhotoEncoder extends HybridObject<{ ios: 'swift'; android: 'kotlin' }> {
   getSupport(): Promise<PhotoSupport>;
   /**
-   * Android writes upright pixels. iOS may keep the source's pixel order and orientation tag.
+   * Writes upright pixels, except with `keepGainMap`, which keeps the source's orientation tag.
    * Rejects with `cancelled`, `interrupted`, `file-missing`, `not-enough-space`, `decode-failed`,
    * `encode-failed` or, if memory is short, `photo-too-large`, and then leaves no file.
    */

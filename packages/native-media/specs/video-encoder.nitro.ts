@@ -17,6 +17,7 @@ export interface VideoSupport {
 }
 
 export interface AacSettings {
+  /** iOS uses the nearest bitrate that its encoder offers. */
   bitsPerSec: number;
   /** 1 or 2. */
   channelCount: number;
@@ -51,6 +52,8 @@ export interface VideoRequest {
   /** The upright output size, to which Android scales. */
   displayWidth: number;
   displayHeight: number;
+  /** The output is smaller than the source, so Android adds a resampling filter. */
+  isDownscaled: boolean;
   videoBitsPerSec: number;
   /** Android 12 and later raise a low variable bitrate, but not a constant one. iOS ignores it. */
   prefersConstantBitrate: boolean;

@@ -64,6 +64,7 @@ namespace margelo::nitro::paremedia {
     double storedHeight     SWIFT_PRIVATE;
     double displayWidth     SWIFT_PRIVATE;
     double displayHeight     SWIFT_PRIVATE;
+    bool isDownscaled     SWIFT_PRIVATE;
     double videoBitsPerSec     SWIFT_PRIVATE;
     bool prefersConstantBitrate     SWIFT_PRIVATE;
     double framesPerSec     SWIFT_PRIVATE;
@@ -82,7 +83,7 @@ namespace margelo::nitro::paremedia {
 
   public:
     VideoRequest() = default;
-    explicit VideoRequest(std::string sourceUri, std::string outputPath, std::optional<SourceRange> range, double videoTrackIndex, OutputCodec codec, double storedWidth, double storedHeight, double displayWidth, double displayHeight, double videoBitsPerSec, bool prefersConstantBitrate, double framesPerSec, std::optional<double> frameRateLimit, double keyFrameIntervalSec, bool isTenBit, double colorPrimaries, double colorTransfer, double colorMatrix, bool isFullRange, std::optional<double> audioTrackIndex, std::optional<AacSettings> aac, std::vector<QuickTimeEntry> quickTimeEntries, std::optional<double> creationTimeMs, std::optional<Coordinates> location): sourceUri(sourceUri), outputPath(outputPath), range(range), videoTrackIndex(videoTrackIndex), codec(codec), storedWidth(storedWidth), storedHeight(storedHeight), displayWidth(displayWidth), displayHeight(displayHeight), videoBitsPerSec(videoBitsPerSec), prefersConstantBitrate(prefersConstantBitrate), framesPerSec(framesPerSec), frameRateLimit(frameRateLimit), keyFrameIntervalSec(keyFrameIntervalSec), isTenBit(isTenBit), colorPrimaries(colorPrimaries), colorTransfer(colorTransfer), colorMatrix(colorMatrix), isFullRange(isFullRange), audioTrackIndex(audioTrackIndex), aac(aac), quickTimeEntries(quickTimeEntries), creationTimeMs(creationTimeMs), location(location) {}
+    explicit VideoRequest(std::string sourceUri, std::string outputPath, std::optional<SourceRange> range, double videoTrackIndex, OutputCodec codec, double storedWidth, double storedHeight, double displayWidth, double displayHeight, bool isDownscaled, double videoBitsPerSec, bool prefersConstantBitrate, double framesPerSec, std::optional<double> frameRateLimit, double keyFrameIntervalSec, bool isTenBit, double colorPrimaries, double colorTransfer, double colorMatrix, bool isFullRange, std::optional<double> audioTrackIndex, std::optional<AacSettings> aac, std::vector<QuickTimeEntry> quickTimeEntries, std::optional<double> creationTimeMs, std::optional<Coordinates> location): sourceUri(sourceUri), outputPath(outputPath), range(range), videoTrackIndex(videoTrackIndex), codec(codec), storedWidth(storedWidth), storedHeight(storedHeight), displayWidth(displayWidth), displayHeight(displayHeight), isDownscaled(isDownscaled), videoBitsPerSec(videoBitsPerSec), prefersConstantBitrate(prefersConstantBitrate), framesPerSec(framesPerSec), frameRateLimit(frameRateLimit), keyFrameIntervalSec(keyFrameIntervalSec), isTenBit(isTenBit), colorPrimaries(colorPrimaries), colorTransfer(colorTransfer), colorMatrix(colorMatrix), isFullRange(isFullRange), audioTrackIndex(audioTrackIndex), aac(aac), quickTimeEntries(quickTimeEntries), creationTimeMs(creationTimeMs), location(location) {}
 
   public:
     friend bool operator==(const VideoRequest& lhs, const VideoRequest& rhs) = default;
@@ -107,6 +108,7 @@ namespace margelo::nitro {
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "storedHeight"))),
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "displayWidth"))),
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "displayHeight"))),
+        JSIConverter<bool>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isDownscaled"))),
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "videoBitsPerSec"))),
         JSIConverter<bool>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "prefersConstantBitrate"))),
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "framesPerSec"))),
@@ -135,6 +137,7 @@ namespace margelo::nitro {
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "storedHeight"), JSIConverter<double>::toJSI(runtime, arg.storedHeight));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "displayWidth"), JSIConverter<double>::toJSI(runtime, arg.displayWidth));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "displayHeight"), JSIConverter<double>::toJSI(runtime, arg.displayHeight));
+      obj.setProperty(runtime, PropNameIDCache::get(runtime, "isDownscaled"), JSIConverter<bool>::toJSI(runtime, arg.isDownscaled));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "videoBitsPerSec"), JSIConverter<double>::toJSI(runtime, arg.videoBitsPerSec));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "prefersConstantBitrate"), JSIConverter<bool>::toJSI(runtime, arg.prefersConstantBitrate));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "framesPerSec"), JSIConverter<double>::toJSI(runtime, arg.framesPerSec));
@@ -169,6 +172,7 @@ namespace margelo::nitro {
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "storedHeight")))) return false;
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "displayWidth")))) return false;
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "displayHeight")))) return false;
+      if (!JSIConverter<bool>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isDownscaled")))) return false;
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "videoBitsPerSec")))) return false;
       if (!JSIConverter<bool>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "prefersConstantBitrate")))) return false;
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "framesPerSec")))) return false;
