@@ -1,6 +1,7 @@
 import type { DeflateOptions, Zlib } from '@pare/contracts';
 
 import type { TimeSlicer } from '../time-slicer';
+import { refineStream } from './deflate/refine-stream';
 import { FILTER_TYPE, filterRow } from './filters';
 import { getBytesPerPixel, getStride } from './header';
 import { getRow, type Raster } from './raster';
@@ -21,6 +22,8 @@ const BAND_BYTES = 512 * 1024;
 const TRIAL_BYTES = 48 * 1024;
 const TRIAL_OPTIONS: DeflateOptions = { level: 6, strategy: 'default' };
 const MAX_LEVEL = 9;
+/** Refinement saves a few percent, and takes seconds per megabyte in an interpreter. */
+const MAX_REFINED_BYTES = 2_000_000;
 
 /** Rows that deflate below this ratio are text and flat color, whose repeats a filter destroys. */
 const FLAT_CONTENT_RATIO = 1 / 20;
@@ -101,12 +104,16 @@ export async function compressRaster(
     onProgress((firstRow + band.rowCount) / height);
   }
 
-  const strategies: DeflateOptions['strategy'][] =
-    filteredRowCount > height / 2 ? ['default', 'filtered'] : ['default'];
-  const streams = await Promise.all(
-    strategies.map((strategy) => zlib.deflate(scanlines, { level: MAX_LEVEL, strategy })),
-  );
-  return streams.reduce((shortest, stream) =>
-    stream.length < shortest.length ? stream : shortest,
-  );
+  const deflateScanlines = (strategy: DeflateOptions['strategy']): Promise<Uint8Array> =>
+    zlib.deflate(scanlines, { level: MAX_LEVEL, strategy });
+  const isPhotographic = filteredRowCount > height / 2;
+  if (isPhotographic) {
+    const [first, second] = await Promise.all([
+      deflateScanlines('default'),
+      deflateScanlines('filtered'),
+    ]);
+    return first.length <= second.length ? first : second;
+  }
+  const stream = await deflateScanlines('default');
+  return stream.length <= MAX_REFINED_BYTES ? refineStream(stream, scanlines, slicer) : stream;
 }

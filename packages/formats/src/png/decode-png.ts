@@ -19,8 +19,8 @@ const SUPPORTED_CRITICAL_TYPES = ['PLTE', 'IDAT', 'IEND'];
 
 function isSupported({ type }: Chunk): boolean {
   const isAncillary = /^[a-z]/.test(type);
-  // `acTL` announces an animation, of which `IDAT` holds only one frame.
-  return isAncillary ? type !== 'acTL' : SUPPORTED_CRITICAL_TYPES.includes(type);
+  // `fdAT` holds an animation frame, which a copy would lose.
+  return isAncillary ? type !== 'fdAT' : SUPPORTED_CRITICAL_TYPES.includes(type);
 }
 
 export async function parsePng(bytes: Uint8Array, slicer: TimeSlicer): Promise<PngFile> {
