@@ -15,13 +15,14 @@ const FIRST_PAGE_SIZE = 120;
 const PAGE_GROWTH_FACTOR = 4;
 const MAX_PAGE_SIZE = 6000;
 
-export type ListAssets = (signal: CancellationSignal, onPage: () => void) => Promise<void>;
+type PageListener = (isFirstPage: boolean) => void;
+type ListAssets = (signal: CancellationSignal, onPage: PageListener) => Promise<void>;
 
 /** Returns a function that makes `table` hold exactly the library's assets. */
 export function createAssetLister(library: MediaLibrary, table: ItemTable): ListAssets {
   let listingId = 0;
 
-  async function readPages(signal: CancellationSignal, onPage: () => void): Promise<void> {
+  async function readPages(signal: CancellationSignal, onPage: PageListener): Promise<void> {
     const slicer = createTimeSlicer(signal);
     let cursor: string | null = null;
     let pageSize = FIRST_PAGE_SIZE;
@@ -41,7 +42,7 @@ export function createAssetLister(library: MediaLibrary, table: ItemTable): List
       if (cursor !== null) await slicer.yieldToEventLoop();
       for (const asset of assets) table.putAsset(asset, listingId);
       table.updateDateOrder();
-      onPage();
+      onPage(cursor === null);
       await slicer.yieldToEventLoop();
 
       cursor = nextCursor;

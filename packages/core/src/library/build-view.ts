@@ -1,7 +1,7 @@
 import type { DaySection, LibraryQuery, LibraryView } from '@pare/contracts';
 import { createTimeSlicer } from '@pare/formats';
 
-import type { IndexEntry } from './item-table';
+import type { IndexEntry } from './index-entry';
 import { sortDescending } from './sort-descending';
 
 /** Reading the clock costs more than filtering one entry. */
@@ -21,58 +21,53 @@ export function dependsOnDetails(query: LibraryQuery): boolean {
   return isProvisionalKind || minBytes > 0 || isCloudOnly || isNotCompressed || sortBy === 'size';
 }
 
-function groupByDay(entries: readonly IndexEntry[]): DaySection[] {
-  const sections: DaySection[] = [];
-  let section: DaySection = { dayStartMs: Infinity, startIndex: 0, assetCount: 0 };
-  for (let index = 0; index < entries.length; index++) {
-    const dateMs = entries[index].item.asset.displayDateMs;
-    if (dateMs < section.dayStartMs) {
-      const dayStartMs = new Date(dateMs).setHours(0, 0, 0, 0);
-      section = { dayStartMs, startIndex: index, assetCount: 0 };
-      sections.push(section);
-    }
-    section.assetCount++;
-  }
-  return sections;
-}
-
+/** One loop filters, sums and groups, because each further pass would cost as much again. */
 export async function buildView(
   query: LibraryQuery,
   { entries, albumAssetIds, isCompressed }: ViewSource,
 ): Promise<Omit<LibraryView, 'isComplete'>> {
-  const { kind, minBytes, isCloudOnly, isNotCompressed, sortBy } = query;
+  const { kind, minBytes, isCloudOnly, isNotCompressed } = query;
+  const isSizeOrder = query.sortBy === 'size';
   const slicer = createTimeSlicer();
-  let matches: IndexEntry[] = [];
+  const assetIds: string[] = [];
+  const sizes: number[] = [];
+  const sections: DaySection[] = [];
+  let section: DaySection = { dayStartMs: Infinity, startIndex: 0, assetCount: 0 };
+  let dayStartSec = Infinity;
+  let assetCount = 0;
   let detailedCount = 0;
   let totalBytes = 0;
 
-  for (let index = 0; index < entries.length; index++) {
-    if (index % ENTRIES_PER_CLOCK_CHECK === 0 && slicer.isSliceOver()) {
-      await slicer.yieldToEventLoop();
+  for (let start = 0; start < entries.length; start += ENTRIES_PER_CLOCK_CHECK) {
+    if (slicer.isSliceOver()) await slicer.yieldToEventLoop();
+    const end = Math.min(start + ENTRIES_PER_CLOCK_CHECK, entries.length);
+    for (let index = start; index < end; index++) {
+      const entry = entries[index];
+      const bytes = entry.bytes ?? 0;
+      if (bytes < minBytes) continue;
+      if (kind !== null && entry.kind !== kind) continue;
+      if (isCloudOnly && !entry.item.details?.isCloudOnly) continue;
+      if (albumAssetIds && !albumAssetIds.has(entry.id)) continue;
+      if (isNotCompressed && isCompressed(entry)) continue;
+
+      if (isSizeOrder) {
+        sizes[assetCount] = bytes;
+      } else if (entry.dateSec >= dayStartSec) {
+        section.assetCount++;
+      } else {
+        const dayStartMs = new Date(entry.dateSec * 1000).setHours(0, 0, 0, 0);
+        dayStartSec = dayStartMs / 1000;
+        section = { dayStartMs, startIndex: assetCount, assetCount: 1 };
+        sections.push(section);
+      }
+      assetIds[assetCount++] = entry.id;
+      totalBytes += bytes;
+      if (entry.bytes !== null) detailedCount++;
     }
-    const entry = entries[index];
-    const { asset, details } = entry.item;
-    const bytes = details ? details.bytes : 0;
-    if (bytes < minBytes) continue;
-    if (kind !== null && (details ?? asset).kind !== kind) continue;
-    if (isCloudOnly && !details?.isCloudOnly) continue;
-    if (albumAssetIds && !albumAssetIds.has(entry.id)) continue;
-    if (isNotCompressed && isCompressed(entry)) continue;
-    matches.push(entry);
-    totalBytes += bytes;
-    if (details) detailedCount++;
   }
 
-  if (sortBy === 'size') {
-    await slicer.yieldToEventLoop();
-    matches = sortDescending(matches, (entry) => entry.item.details?.bytes ?? 0);
-  }
-  if (slicer.isSliceOver()) await slicer.yieldToEventLoop();
-
-  return {
-    query,
-    assetIds: matches.map((entry) => entry.id),
-    sections: sortBy === 'date' ? groupByDay(matches) : [],
-    totals: { assetCount: matches.length, detailedCount, totalBytes },
-  };
+  const view = { query, assetIds, sections, totals: { assetCount, detailedCount, totalBytes } };
+  if (!isSizeOrder) return view;
+  await slicer.yieldToEventLoop();
+  return { ...view, assetIds: sortDescending(assetIds, sizes) };
 }

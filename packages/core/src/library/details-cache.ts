@@ -4,7 +4,8 @@ import * as v from 'valibot';
 
 import { createRecordTable, type StorageContext } from '../storage';
 import { decodeFlags, encodeFlags, FLAG_CODE_PATTERN } from './flag-codes';
-import type { IndexEntry, ItemTable } from './item-table';
+import type { IndexEntry } from './index-entry';
+import type { ItemTable } from './item-table';
 import { createThrottle } from './throttle';
 
 const RECORDS_PER_CHUNK = 500;
@@ -77,6 +78,7 @@ export function createDetailsCache(storage: StorageContext, table: ItemTable): D
 
   async function writeChangedChunks(): Promise<void> {
     const slicer = createTimeSlicer();
+    await slicer.yieldToEventLoop();
     if (chunks) assignChunks(chunks);
     try {
       for (const chunkIndex of changedChunkIndexes) {

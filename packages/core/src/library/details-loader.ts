@@ -2,7 +2,8 @@ import type { AssetDetails, CancellationSignal, MediaLibrary } from '@pare/contr
 import { createTimeSlicer } from '@pare/formats';
 
 import type { DetailsCache } from './details-cache';
-import type { IndexEntry, ItemTable } from './item-table';
+import type { IndexEntry } from './index-entry';
+import type { ItemTable } from './item-table';
 
 /** About half a second of native work on iOS, which a visible item may have to wait behind. */
 const BATCH_SIZE = 100;

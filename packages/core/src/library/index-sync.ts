@@ -9,6 +9,7 @@ import {
   type MediaLibrary,
   throwIfCancelled,
 } from '@pare/contracts';
+import { createTimeSlicer } from '@pare/formats';
 
 import type { AlbumCatalog } from './album-catalog';
 import { createAssetLister } from './asset-lister';
@@ -70,7 +71,9 @@ export function createIndexSync(dependencies: SyncDependencies): IndexSync {
   }
 
   async function refreshListing(signal: CancellationSignal): Promise<void> {
-    await listAssets(signal, phase === 'listing' ? onChange : onProgress);
+    await listAssets(signal, (isFirstPage) =>
+      isFirstPage && phase === 'listing' ? onChange() : onProgress(),
+    );
     await albums.refreshAlbums();
     throwIfCancelled(signal);
     error = null;
@@ -85,7 +88,8 @@ export function createIndexSync(dependencies: SyncDependencies): IndexSync {
     if (phase === 'loading-details') await cache.restoreDetails(onProgress);
     await detailsLoader.loadDetails(table.getEntries(), signal, onProgress);
     await cache.flush();
-    throwIfCancelled(signal);
+    // The subscribers rebuild their views next, which needs a time slice of its own.
+    await createTimeSlicer(signal).yieldToEventLoop();
     phase = 'ready';
   }
 

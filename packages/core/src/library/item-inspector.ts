@@ -16,7 +16,8 @@ import { createTimeSlicer } from '@pare/formats';
 import { isSameFingerprint } from '../ledger';
 import { inspectUri } from '../pipeline';
 import type { DetailsLoader } from './details-loader';
-import type { IndexEntry, ItemTable } from './item-table';
+import type { IndexEntry } from './index-entry';
+import type { ItemTable } from './item-table';
 
 const BATCH_SIZE = 12;
 
@@ -33,7 +34,7 @@ interface CachedInspection {
   inspection: Inspection;
 }
 
-export type InspectEntries = (
+type InspectEntries = (
   entries: readonly IndexEntry[],
   signal: CancellationSignal,
   onBatch: () => void,

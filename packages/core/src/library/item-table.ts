@@ -1,18 +1,9 @@
-import type { Asset, AssetDetails, Inspection, LibraryItem, LibraryTotals } from '@pare/contracts';
+import type { Asset, AssetDetails, Inspection, LibraryTotals } from '@pare/contracts';
 
 import type { CopyRegistry } from './copy-registry';
 import { decodeFlags, encodeFlags } from './flag-codes';
+import { createEntry, type IndexEntry, mergeByDate } from './index-entry';
 import { isShallowEqual } from './is-shallow-equal';
-
-/** A mutable holder, so that replacing the immutable `item` updates every list at once. */
-export interface IndexEntry {
-  readonly id: string;
-  item: LibraryItem;
-  /** The latest listing that contained the asset. */
-  listingId: number;
-  /** The chunk of the details cache that holds the asset. */
-  chunkIndex: number | null;
-}
 
 export interface ItemTable {
   getEntry(assetId: string): IndexEntry | undefined;
@@ -30,31 +21,6 @@ export interface ItemTable {
   setInspection(entry: IndexEntry, inspection: Inspection | null): void;
 }
 
-function compareNewestFirst(first: IndexEntry, second: IndexEntry): number {
-  return second.item.asset.displayDateMs - first.item.asset.displayDateMs;
-}
-
-/** Pages are roughly in order, so only the tail that overlaps `added` takes part in the sort. */
-function mergeByDate(sorted: readonly IndexEntry[], added: IndexEntry[]): IndexEntry[] {
-  added.sort(compareNewestFirst);
-  const newestAddedMs = added[0].item.asset.displayDateMs;
-  let tailStart = sorted.length;
-  while (tailStart > 0 && sorted[tailStart - 1].item.asset.displayDateMs < newestAddedMs) {
-    tailStart--;
-  }
-
-  const merged = sorted.slice(0, tailStart);
-  let tailIndex = tailStart;
-  for (const entry of added) {
-    const dateMs = entry.item.asset.displayDateMs;
-    while (tailIndex < sorted.length && sorted[tailIndex].item.asset.displayDateMs >= dateMs) {
-      merged.push(sorted[tailIndex++]);
-    }
-    merged.push(entry);
-  }
-  return tailIndex < sorted.length ? merged.concat(sorted.slice(tailIndex)) : merged;
-}
-
 export function createItemTable(copies: CopyRegistry): ItemTable {
   const entryById = new Map<string, IndexEntry>();
   let sortedEntries: readonly IndexEntry[] = [];
@@ -64,11 +30,11 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
   let totalBytes = 0;
   let revision = 0;
 
-  function forgetDetails(item: LibraryItem): void {
-    if (!item.details) return;
+  function forgetDetails(entry: IndexEntry): void {
+    if (entry.bytes === null) return;
     detailedCount--;
-    totalBytes -= item.details.bytes;
-    copies.removeItem(item);
+    totalBytes -= entry.bytes;
+    copies.removeEntry(entry);
   }
 
   function isCurrent(entry: IndexEntry): boolean {
@@ -87,12 +53,11 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
         previous.listingId = listingId;
         const { modifiedAtMs, displayDateMs } = previous.item.asset;
         if (modifiedAtMs === asset.modifiedAtMs && displayDateMs === asset.displayDateMs) return;
-        forgetDetails(previous.item);
+        forgetDetails(previous);
         hasReplacedEntries = true;
       }
       // A modified asset gets a new entry, which makes answers about the old one recognisably stale.
-      const item = { asset, details: null, inspection: null };
-      const entry = { id: asset.id, item, listingId, chunkIndex: null };
+      const entry = createEntry(asset, listingId);
       entryById.set(asset.id, entry);
       unsortedEntries.push(entry);
     },
@@ -111,7 +76,7 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
       if (removedEntries.length === 0) return;
       for (const entry of removedEntries) {
         entryById.delete(entry.id);
-        forgetDetails(entry.item);
+        forgetDetails(entry);
       }
       sortedEntries = sortedEntries.filter((entry) => !isRemoved(entry));
       revision++;
@@ -131,11 +96,13 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
         flags: decodeFlags(encodeFlags(flags)),
       };
       if (entry.item.details && isShallowEqual(entry.item.details, details)) return false;
-      forgetDetails(entry.item);
+      forgetDetails(entry);
       entry.item = { asset, details, inspection };
+      entry.kind = kind;
+      entry.bytes = bytes;
       detailedCount++;
       totalBytes += bytes;
-      copies.addItem(entry.item);
+      copies.addEntry(entry);
       revision++;
       return true;
     },

@@ -17,10 +17,11 @@ import { buildView, dependsOnDetails } from './build-view';
 import { createCopyRegistry } from './copy-registry';
 import { createDetailsCache } from './details-cache';
 import { createDetailsLoader } from './details-loader';
+import type { IndexEntry } from './index-entry';
 import { createIndexSync } from './index-sync';
 import { isShallowEqual } from './is-shallow-equal';
 import { createItemInspector } from './item-inspector';
-import { createItemTable, type IndexEntry } from './item-table';
+import { createItemTable } from './item-table';
 import { createThrottle } from './throttle';
 
 /** While details load, views are rebuilt at most this often. */
@@ -88,7 +89,7 @@ export function createLibraryIndex(
   }
 
   function isEntryCompressed(entry: IndexEntry): boolean {
-    return ledger.isCompressed(entry.id) || copies.isCopy(entry.id) || copies.hasCopy(entry.item);
+    return ledger.isCompressed(entry.id) || copies.isCopyOrOriginal(entry);
   }
 
   async function createView(query: LibraryQuery): Promise<LibraryView> {

@@ -1,31 +1,22 @@
 /**
- * A stable sort by a non-negative key, largest first. A comparator costs an interpreted call for
- * each comparison, so each key is packed with its index into one double and sorted natively.
- * Keys are exact up to 2^53 / `values.length` (45 GB at the asset limit), and scaled down beyond.
+ * A stable sort of `values` by their non-negative `keys`, largest first. A comparator costs an
+ * interpreted call for each comparison, so the keys are sorted natively, as doubles whose lowest
+ * mantissa bits hold their index. At 200,000 values, sizes up to 34 GB still compare to the byte.
  */
-export function sortDescending<Value>(
-  values: readonly Value[],
-  getKey: (value: Value) => number,
-): Value[] {
-  const count = values.length;
-  const packedKeys = new Float64Array(count);
-  let maxKey = 0;
-  for (let index = 0; index < count; index++) {
-    const key = getKey(values[index]);
-    packedKeys[index] = key;
-    if (key > maxKey) maxKey = key;
+export function sortDescending<Value>(values: readonly Value[], keys: readonly number[]): Value[] {
+  const lastIndex = values.length - 1;
+  const indexMask = (1 << (32 - Math.clz32(lastIndex))) - 1;
+  const packedKeys = new Float64Array(keys);
+  // Phones are little-endian, so the low half of key `index` is word `2 * index`.
+  const words = new Int32Array(packedKeys.buffer);
+  for (let index = 0; index <= lastIndex; index++) {
+    words[2 * index] = (words[2 * index] & ~indexMask) | (lastIndex - index);
   }
+  packedKeys.sort().reverse();
 
-  const keyScale = Math.max(1, maxKey / (Math.floor(Number.MAX_SAFE_INTEGER / count) - 1));
-  const lastIndex = count - 1;
-  for (let index = 0; index < count; index++) {
-    packedKeys[index] = Math.floor(packedKeys[index] / keyScale) * count + (lastIndex - index);
-  }
-  packedKeys.sort();
-
-  const sortedValues = new Array<Value>(count);
-  for (let index = 0; index < count; index++) {
-    sortedValues[index] = values[lastIndex - (packedKeys[lastIndex - index] % count)];
+  const sortedValues = values.slice();
+  for (let rank = 0; rank <= lastIndex; rank++) {
+    sortedValues[rank] = values[lastIndex - (words[2 * rank] & indexMask)];
   }
   return sortedValues;
 }

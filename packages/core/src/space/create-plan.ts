@@ -11,7 +11,10 @@ import { getRequiredBytes } from '../queue';
 /** Room for a copy that comes out larger than estimated. Photo estimates miss by about this much. */
 const ESTIMATE_MARGIN = 1.3;
 
-interface RoundSelection {
+/** Filling a round's last bytes would take many small items for little gain. */
+const MAX_ROUND_FILL = 0.9;
+
+interface RoundSelection extends Pick<SpacePlan, 'savingBytes' | 'encodeSec'> {
   round: SpaceCandidate[];
   remainingCandidates: SpaceCandidate[];
 }
@@ -25,28 +28,42 @@ function selectRound(
   targetBytes: number,
   freeBytes: number,
 ): RoundSelection {
+  const { maxJobsPerQueue } = LIMITS;
   const round: SpaceCandidate[] = [];
   const deferred: SpaceCandidate[] = [];
-  let availableBytes = freeBytes;
-  let coveredBytes = 0;
+  const maxUsedBytes = (freeBytes - getRequiredBytes(0)) * MAX_ROUND_FILL;
+  let usedBytes = 0;
+  let savingBytes = 0;
+  let encodeSec = 0;
+  let roundTargetBytes = targetBytes;
   let isMakingRoom = false;
   let index = 0;
 
-  while (index < candidates.length && round.length < LIMITS.maxJobsPerQueue) {
+  while (index < candidates.length && usedBytes < maxUsedBytes && round.length < maxJobsPerQueue) {
     const candidate = candidates[index++];
     const copyBytes = (candidate.sourceBytes - candidate.savingBytes) * ESTIMATE_MARGIN;
-    const isFitting = getRequiredBytes(copyBytes) <= availableBytes;
-    (isFitting ? round : deferred).push(candidate);
-    if (isFitting) availableBytes -= copyBytes;
-    if (isFitting || !isMakingRoom) coveredBytes += candidate.savingBytes;
+    if (getRequiredBytes(copyBytes) <= freeBytes - usedBytes) {
+      round.push(candidate);
+      usedBytes += copyBytes;
+      savingBytes += candidate.savingBytes;
+      encodeSec += candidate.encodeSec;
+    } else {
+      deferred.push(candidate);
+      if (!isMakingRoom) roundTargetBytes -= candidate.savingBytes;
+    }
 
-    if (coveredBytes >= targetBytes) {
+    if (savingBytes >= roundTargetBytes) {
       if (round.length > 0) break;
       isMakingRoom = true;
-      coveredBytes = 0;
+      roundTargetBytes = targetBytes;
     }
   }
-  return { round, remainingCandidates: deferred.concat(candidates.slice(index)) };
+  return {
+    round,
+    savingBytes,
+    encodeSec,
+    remainingCandidates: deferred.concat(candidates.slice(index)),
+  };
 }
 
 export function createPlan(
@@ -60,21 +77,19 @@ export function createPlan(
   let encodeSec = 0;
 
   while (savingBytes < targetBytes) {
-    const { round, remainingCandidates } = selectRound(
+    const selection = selectRound(
       unplanned,
       targetBytes - savingBytes,
       (freeBytes ?? Infinity) + savingBytes,
     );
-    if (round.length === 0) {
+    if (selection.round.length === 0) {
       const shortfall = unplanned.length > 0 ? 'not-enough-space' : 'too-few-items';
       return { rounds, savingBytes, encodeSec, shortfall };
     }
-    for (const candidate of round) {
-      savingBytes += candidate.savingBytes;
-      encodeSec += candidate.encodeSec;
-    }
-    rounds.push(round);
-    unplanned = remainingCandidates;
+    savingBytes += selection.savingBytes;
+    encodeSec += selection.encodeSec;
+    rounds.push(selection.round);
+    unplanned = selection.remainingCandidates;
   }
   return { rounds, savingBytes, encodeSec, shortfall: null };
 }

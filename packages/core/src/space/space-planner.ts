@@ -21,7 +21,7 @@ import { createGoalTracker } from './goal-tracker';
 import { createPlan } from './create-plan';
 import { createSurveyor } from './surveyor';
 
-const MIN_SURVEY_INTERVAL_MS = 500;
+const MIN_SURVEY_INTERVAL_MS = 2000;
 
 /** Before a round starts, its largest items are inspected, and replaced if they do not qualify. */
 const INSPECTED_ITEMS_PER_PASS = 100;

@@ -20,7 +20,7 @@ interface SurveyorDependencies {
   isExcluded(assetId: string): boolean;
 }
 
-export type SurveyLibrary = (preset: Preset, signal: CancellationSignal) => Promise<SpaceSurvey>;
+type SurveyLibrary = (preset: Preset, signal: CancellationSignal) => Promise<SpaceSurvey>;
 
 function createEmptySurvey(preset: Preset, isComplete: boolean): SpaceSurvey {
   const usage = { bytes: 0, savingBytes: 0, favoriteSavingBytes: 0 };
@@ -64,6 +64,7 @@ export function createSurveyor(dependencies: SurveyorDependencies): SurveyLibrar
     const survey = createEmptySurvey(preset, libraryIndex.getStatus().phase === 'ready');
     const items = libraryIndex.listItems();
     const candidates: SpaceCandidate[] = [];
+    const savings: number[] = [];
 
     for (let index = 0; index < items.length; index++) {
       if (index % ITEMS_PER_CLOCK_CHECK === 0 && slicer.isSliceOver()) {
@@ -79,6 +80,7 @@ export function createSurveyor(dependencies: SurveyorDependencies): SurveyLibrar
       const candidate = getCandidate(items[index], preset);
       if (!candidate) continue;
       candidates.push(candidate);
+      savings.push(candidate.savingBytes);
       const total = candidate.isFavorite ? 'favoriteSavingBytes' : 'savingBytes';
       usage[total] += candidate.savingBytes;
       survey[total] += candidate.savingBytes;
@@ -87,7 +89,7 @@ export function createSurveyor(dependencies: SurveyorDependencies): SurveyLibrar
     await slicer.yieldToEventLoop();
     return {
       ...survey,
-      candidates: sortDescending(candidates, (candidate) => candidate.savingBytes),
+      candidates: sortDescending(candidates, savings),
     };
   };
 }
