@@ -8,7 +8,7 @@ export type RouteParams = {
   Gate: undefined;
   /** `queueId` selects the queue that the Queue tab shows. */
   Home: { tab: TabName; queueId?: string };
-  AssetViewer: { assetId: string };
+  AssetViewer: { assetIds: readonly string[]; initialIndex: number };
   FreeSpace: undefined;
   CompressSettings: {
     assetIds: readonly string[];
