@@ -1,26 +1,18 @@
-import {
-  type Asset,
-  type CancellationSignal,
-  type EncoderCapabilities,
-  type Estimator,
-  FREE_SPACE_RESERVE_BYTES,
-  type LibraryItem,
-  type MediaPipeline,
-  type OpenAsset,
-  PareError,
-  type Preset,
-  type Services,
+import type {
+  Asset,
+  CancellationSignal,
+  EncoderCapabilities,
+  Estimator,
+  LibraryItem,
+  Preset,
 } from '@pare/contracts';
 
 import { getExceededLimit, getItemFacts, getSkipReason, type SourceFacts } from '../eligibility';
+import { encodeSample, type SampleDependencies } from './encode-sample';
 import { estimatePhotoBytes } from './photo-size-model';
 
-export interface CalibrationDependencies {
-  services: Services;
+export interface CalibrationDependencies extends SampleDependencies {
   capabilities: EncoderCapabilities;
-  pipeline: MediaPipeline;
-  openAsset: OpenAsset;
-  createId: () => string;
 }
 
 interface Calibration {
@@ -61,13 +53,8 @@ function pickEvenly<Element>(elements: readonly Element[], count: number): reado
   );
 }
 
-export function createCalibration({
-  services: { library, files, device },
-  capabilities,
-  pipeline,
-  openAsset,
-  createId,
-}: CalibrationDependencies): Calibration {
+export function createCalibration(dependencies: CalibrationDependencies): Calibration {
+  const { capabilities } = dependencies;
   const measurementsByKey = new Map<string, Measurements>();
   let latest: { preset: Preset; measurements: Measurements } | null = null;
 
@@ -110,52 +97,6 @@ export function createCalibration({
     return pickEvenly(candidates, SAMPLE_COUNT_BY_GROUP[group]);
   }
 
-  async function encodeSample(
-    assetId: string,
-    preset: Preset,
-    signal: CancellationSignal,
-  ): Promise<number | null> {
-    const [lookup] = await library.lookUpAssets([assetId]);
-    const freeBytes = (await device.getFreeBytes()) ?? Infinity;
-    if (
-      lookup.presence !== 'present' ||
-      freeBytes < FREE_SPACE_RESERVE_BYTES + 2 * lookup.snapshot.details.bytes
-    ) {
-      return null;
-    }
-    const file = await openAsset(assetId, { allowDownload: false, signal });
-    try {
-      const source = { uri: file.uri, snapshot: lookup.snapshot };
-      const planned = await pipeline.planWork(source, { ...preset, targetCoversPhotos: false });
-      if (planned.status === 'skipped') {
-        return null;
-      }
-      const context = { runId: createId(), signal, onProgress: () => {} };
-      const outcome = await pipeline.encodeWork(planned.work, context);
-      if (outcome.status === 'rejected') {
-        return null;
-      }
-      await files.remove(outcome.output.workPath);
-      return outcome.output.bytes;
-    } finally {
-      await file.close();
-    }
-  }
-
-  async function measureSample(
-    asset: Asset,
-    preset: Preset,
-    signal: CancellationSignal,
-  ): Promise<number | null> {
-    try {
-      return getMeasuredBytes(asset, preset) ?? (await encodeSample(asset.id, preset, signal));
-    } catch (error) {
-      // The estimate stands without this sample, and the item's own job will report its fault.
-      if (error instanceof PareError) return null;
-      throw error;
-    }
-  }
-
   async function calibrateGroup(
     items: readonly LibraryItem[],
     group: SampleGroup,
@@ -166,7 +107,9 @@ export function createCalibration({
     const corrections: number[] = [];
     for (const { asset, modelledBytes } of pickSamples(items, group, preset)) {
       if (signal.aborted) return;
-      const outputBytes = await measureSample(asset, preset, signal);
+      const outputBytes =
+        getMeasuredBytes(asset, preset) ??
+        (await encodeSample(dependencies, asset.id, preset, signal));
       if (outputBytes !== null) {
         samplesByAssetId.set(asset.id, { modifiedAtMs: asset.modifiedAtMs, outputBytes });
         corrections.push(outputBytes / modelledBytes);

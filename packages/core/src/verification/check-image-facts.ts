@@ -58,6 +58,22 @@ function createPngChecks({ source }: LosslessPngPlan, output: ImageInfo): FactCh
   ];
 }
 
+/** Exif always has room for the offset, whereas an MP4 movie header stores only the instant. */
+function createOffsetChecks(plan: PhotoPlan | LosslessPngPlan, output: ImageInfo): FactCheck[] {
+  const expected = plan.metadata.capturedAt?.match(/[+-]\d\d:\d\d$/)?.[0];
+  const actual = output.metadata.capturedAt;
+  return expected && actual
+    ? [
+        {
+          property: 'date',
+          expected: `the offset ${expected}`,
+          actual,
+          isMatch: actual.endsWith(expected),
+        },
+      ]
+    : [];
+}
+
 export function checkImageFacts(
   plan: PhotoPlan | LosslessPngPlan,
   output: ImageInfo,
@@ -65,5 +81,6 @@ export function checkImageFacts(
   return collectMismatches([
     ...(plan.type === 'photo' ? createPhotoChecks(plan, output) : createPngChecks(plan, output)),
     ...createMetadataChecks(plan.metadata, output.metadata),
+    ...createOffsetChecks(plan, output),
   ]);
 }

@@ -6,6 +6,7 @@ import { formatGamut, formatSize } from './labels';
 const DURATION_TOLERANCE_SEC = 0.1;
 const FRAME_COUNT_TOLERANCE = 2;
 const FRAME_RATE_TOLERANCE = 0.02;
+const MAX_CUT_OVERHANG_SEC = 0.25;
 
 /** An AAC encoder adds up to 2,112 priming samples and pads its last block of 1,024. */
 const AAC_PADDING_SAMPLE_COUNT = 3136;
@@ -57,8 +58,10 @@ function createSoundCheck({ audio, source }: VideoPlan, output: VideoInfo): Fact
   const { codec, channelCount, sampleRateHz } =
     audio.mode === 'copy' ? sourceTrack : { ...audio, codec: 'aac' };
   const toleranceSec = DURATION_TOLERANCE_SEC + AAC_PADDING_SAMPLE_COUNT / sampleRateHz;
-  // An encoder may cut sound that outlasts the picture, or pad sound that ends before it.
-  const minDurationSec = Math.min(sourceTrack.durationSec, source.durationSec) - toleranceSec;
+  // An encoder may end the sound with the picture, by padding it or by cutting a short overhang.
+  const overhangSec = Math.max(0, sourceTrack.durationSec - source.durationSec);
+  const minDurationSec =
+    sourceTrack.durationSec - Math.min(overhangSec, MAX_CUT_OVERHANG_SEC) - toleranceSec;
   const maxDurationSec = Math.max(sourceTrack.durationSec, source.durationSec) + toleranceSec;
   return {
     property: 'sound',

@@ -9,13 +9,15 @@ export interface FactCheck {
   isMatch?: boolean;
 }
 
+/** At most one mismatch per property. */
 export function collectMismatches(checks: readonly FactCheck[]): PropertyMismatch[] {
-  return checks
-    .filter(({ expected, actual, isMatch }) => !(isMatch ?? expected === actual))
-    .map(({ property, expected, actual }) => ({
-      property,
-      detail: `Expected ${expected}, found ${actual}`,
-    }));
+  const mismatches = new Map<MediaProperty, PropertyMismatch>();
+  for (const { property, expected, actual, isMatch = expected === actual } of checks) {
+    if (!isMatch && !mismatches.has(property)) {
+      mismatches.set(property, { property, detail: `Expected ${expected}, found ${actual}` });
+    }
+  }
+  return [...mismatches.values()];
 }
 
 export function createMetadataChecks(

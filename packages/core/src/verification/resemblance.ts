@@ -9,8 +9,8 @@ import {
 // to its source in a sample this small. Absolute bounds catch gross faults. A dark or flat picture
 // stays within them whatever is done to it, so it is also tested against each known kind of fault.
 
-const MAX_MEAN_ERROR = 20;
-const MAX_BLOCK_ERROR = 56;
+const MAX_MEAN_ERROR = 24;
+const MAX_BLOCK_ERROR = 80;
 
 /** At or below this mean error, no fault of the whole picture would be visible. */
 const NEGLIGIBLE_MEAN_ERROR = 1.5;

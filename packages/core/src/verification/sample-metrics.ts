@@ -6,35 +6,32 @@ function getEdge(sample: Uint8Array): number {
   return Math.sqrt(sample.length / 4);
 }
 
-export interface SampleError {
+interface SampleError {
   mean: number;
-  /** The mean over the worst of 64 blocks, which shows a fault in a small part of the picture. */
+  /** Of the worst channel in the worst of 64 blocks. It shows a fault in a part of the picture. */
   worstBlock: number;
 }
 
 export function measureError(first: Uint8Array, second: Uint8Array): SampleError {
   const edge = getEdge(first);
   const blockEdge = Math.ceil(edge / BLOCKS_PER_EDGE);
-  const blockSums = new Uint32Array(BLOCKS_PER_EDGE * BLOCKS_PER_EDGE);
-  let totalSum = 0;
+  const channelSums = new Uint32Array(BLOCKS_PER_EDGE * BLOCKS_PER_EDGE * 3);
   for (let y = 0, offset = 0; y < edge; y += 1) {
     const blockRowStart = ((y / blockEdge) | 0) * BLOCKS_PER_EDGE;
     for (let x = 0; x < edge; x += 1, offset += 4) {
-      const red = first[offset] - second[offset];
-      const green = first[offset + 1] - second[offset + 1];
-      const blue = first[offset + 2] - second[offset + 2];
-      const sum = Math.abs(red) + Math.abs(green) + Math.abs(blue);
-      blockSums[blockRowStart + ((x / blockEdge) | 0)] += sum;
-      totalSum += sum;
+      const sumIndex = (blockRowStart + ((x / blockEdge) | 0)) * 3;
+      channelSums[sumIndex] += Math.abs(first[offset] - second[offset]);
+      channelSums[sumIndex + 1] += Math.abs(first[offset + 1] - second[offset + 1]);
+      channelSums[sumIndex + 2] += Math.abs(first[offset + 2] - second[offset + 2]);
     }
   }
   return {
-    mean: totalSum / (edge * edge * 3),
-    worstBlock: Math.max(...blockSums) / (blockEdge * blockEdge * 3),
+    mean: channelSums.reduce((total, sum) => total + sum, 0) / (edge * edge * 3),
+    worstBlock: Math.max(...channelSums) / (blockEdge * blockEdge),
   };
 }
 
-export interface SampleTone {
+interface SampleTone {
   /** The standard deviation of luma. */
   contrast: number;
   /** The mean distance of red and blue from luma. */
