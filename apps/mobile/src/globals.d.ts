@@ -1,2 +1,3 @@
-// React Native provides this global, but its types do not declare it.
+// React Native provides these globals, but its types do not declare them.
 declare const performance: { now(): number };
+declare function queueMicrotask(callback: () => void): void;
