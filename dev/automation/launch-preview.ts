@@ -8,6 +8,7 @@ import { type BrowserContextOptions, chromium, type Page } from 'playwright-core
 import which from 'which';
 import { startPreviewServer } from '../server/preview-server';
 import { openSandbox, type Sandbox } from '../services';
+import { AppDriver } from './app-driver';
 
 export interface PreviewOptions extends BrowserContextOptions {
   /** Defaults to `granted`. */
@@ -18,6 +19,7 @@ export interface PreviewOptions extends BrowserContextOptions {
 
 export interface Preview {
   page: Page;
+  app: AppDriver;
   sandbox: Sandbox;
   url: string;
   /** Console errors, uncaught exceptions and requests to any other origin. */
@@ -72,6 +74,7 @@ export async function launchPreview(
 
   return {
     page,
+    app: new AppDriver(page),
     sandbox,
     url: server.url,
     problems: collectProblems(page, server.url),
