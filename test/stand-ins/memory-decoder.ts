@@ -39,7 +39,7 @@ export function createMemoryDecoder(resolveFile: FileResolver, openUris: Set<str
     async sampleFrames(request) {
       const content = decodeFile(request.uri);
       const regions = request.regions ?? [{ x: 0, y: 0, ...request.scaledSize }];
-      const planes = regions.map((region) => drawPlane(content.contentId, request, region));
+      const planes = regions.map((region) => drawPlane(content, request, region));
       return (request.timesSec ?? [0]).map((timeSec) => ({
         timeSec: getFrameTimeSec(content, timeSec),
         planes: planes.map((plane) => plane.slice()),
@@ -57,8 +57,8 @@ function getFrameTimeSec({ timeline }: Content, timeSec: number): number {
 }
 
 /** A grid of flat colours that depend on `contentId` alone, so a copy resembles its source. */
-function drawPlane(contentId: number, request: SampleRequest, region: PixelRect): Uint8Array {
-  const colors = createHash('sha512').update(String(contentId)).digest();
+function drawPlane(content: Content, request: SampleRequest, region: PixelRect): Uint8Array {
+  const colors = createHash('sha512').update(String(content.contentId)).digest();
   const channelCount = request.pixelFormat === 'rgba' ? 4 : 1;
   const plane = new Uint8Array(region.width * region.height * channelCount);
   let offset = 0;
@@ -66,8 +66,9 @@ function drawPlane(contentId: number, request: SampleRequest, region: PixelRect)
     const row = Math.floor((y * GRID_SIZE) / request.scaledSize.height);
     for (let x = region.x; x < region.x + region.width; x++) {
       const cellIndex = row * GRID_SIZE + Math.floor((x * GRID_SIZE) / request.scaledSize.width);
+      const opacity = content.isTransparent && cellIndex === 0 ? 0 : 1;
       for (let channel = 0; channel < channelCount; channel++) {
-        plane[offset++] = channel === 3 ? 255 : colors[cellIndex * 3 + channel];
+        plane[offset++] = opacity * (channel === 3 ? 255 : colors[cellIndex * 3 + channel]);
       }
     }
   }
