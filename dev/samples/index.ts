@@ -1,0 +1,75 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import pLimit from 'p-limit';
+import { findMediaTools, type MediaTools } from '../services/tools/media-tools';
+import { SAMPLE_DAYS } from './sample-days';
+import type { Sample, SampleFile } from './sample-types';
+import { SAMPLE_WRITERS } from './writers';
+import { getPairedVideoPath } from './writers/live-photo';
+
+const TIMESTAMP_FILE_NAME = 'generated-at.txt';
+const NEWEST_FILE_NUMBER = 4102;
+const MS_PER_DAY = 24 * 60 * 60_000;
+const CAPTURE_INTERVAL_MS = 4 * 60_000;
+
+/**
+ * Generates the sample library unless `cacheDirectory` holds it already. The samples come newest
+ * first, and their dates count back from the time of generation.
+ */
+export async function ensureSampleFiles(cacheDirectory: string): Promise<SampleFile[]> {
+  const tools = await findMediaTools();
+  const cacheInputs = JSON.stringify([SAMPLE_DAYS, SAMPLE_WRITERS, tools]);
+  const cacheKey = createHash('sha256').update(cacheInputs).digest('hex').slice(0, 12);
+  const directory = path.resolve(cacheDirectory, cacheKey);
+  if (!existsSync(directory)) await generateSamples(directory, tools);
+  const generatedAt = await readFile(path.join(directory, TIMESTAMP_FILE_NAME), 'utf8');
+  return listSamples(directory, Date.parse(generatedAt), tools).map(toSampleFile);
+}
+
+/** `directory` appears in one rename, so it is never seen half-written. */
+async function generateSamples(directory: string, tools: MediaTools): Promise<void> {
+  await mkdir(path.dirname(directory), { recursive: true });
+  const stagingDirectory = await mkdtemp(`${directory}-partial-`);
+  const generatedAt = new Date().toUTCString();
+  const samples = listSamples(stagingDirectory, Date.parse(generatedAt), tools);
+  await pLimit(availableParallelism() + 1).map(samples, (sample) =>
+    SAMPLE_WRITERS[sample.format].writeFile(sample),
+  );
+  await writeFile(path.join(stagingDirectory, TIMESTAMP_FILE_NAME), generatedAt);
+  try {
+    await rename(stagingDirectory, directory);
+  } catch (error) {
+    // Another process may have generated the same samples in the meantime.
+    if (!existsSync(directory)) throw error;
+    await rm(stagingDirectory, { recursive: true });
+  }
+}
+
+function listSamples(directory: string, generatedAtMs: number, tools: MediaTools): Sample[] {
+  return SAMPLE_DAYS.flatMap(({ daysAgo, samples, ...attributes }) =>
+    samples.flatMap((definition, index) => {
+      const { extension, defaultSize, requiredCapability } = SAMPLE_WRITERS[definition.format];
+      if (requiredCapability && !tools[requiredCapability]) return [];
+      const fileNumber = NEWEST_FILE_NUMBER - daysAgo * 7 - index;
+      return {
+        size: defaultSize,
+        ...definition,
+        ...attributes,
+        filePath: path.join(directory, `IMG_${fileNumber}.${extension}`),
+        capturedAtMs: generatedAtMs - daysAgo * MS_PER_DAY - index * CAPTURE_INTERVAL_MS,
+      };
+    }),
+  );
+}
+
+function toSampleFile(sample: Sample): SampleFile {
+  const { filePath, capturedAtMs, albumTitles, isFavorite, isCloudOnly, isSlowMotion } = sample;
+  const pairedVideoPath = sample.format === 'live-photo' ? getPairedVideoPath(sample) : undefined;
+  return {
+    filePath,
+    options: { capturedAtMs, albumTitles, isFavorite, isCloudOnly, isSlowMotion, pairedVideoPath },
+  };
+}

@@ -1,0 +1,47 @@
+import type { PixelSize } from '@pare/contracts';
+import type { Sample, SampleFormat } from '../sample-types';
+import { writeLivePhoto } from './live-photo';
+import { writeHeic, writeJpeg, writeRaw } from './photo';
+import { writeScreenshot, writeSticker } from './png';
+import { writeSpatialVideo, writeVideo } from './video';
+
+interface SampleWriter {
+  extension: string;
+  defaultSize: PixelSize;
+  /** The sample is left out where the installed tools lack this capability. */
+  requiredCapability?: 'canEncodeHevc' | 'canEncodeHeic';
+  writeFile(sample: Sample): Promise<void>;
+}
+
+const VIDEO = {
+  extension: 'MOV',
+  defaultSize: { width: 1280, height: 720 },
+  writeFile: writeVideo,
+};
+const HEVC_VIDEO: SampleWriter = { ...VIDEO, requiredCapability: 'canEncodeHevc' };
+const JPEG = { extension: 'JPG', defaultSize: { width: 2048, height: 1536 }, writeFile: writeJpeg };
+const HEIC: SampleWriter = {
+  extension: 'HEIC',
+  defaultSize: { width: 1600, height: 1200 },
+  requiredCapability: 'canEncodeHeic',
+  writeFile: writeHeic,
+};
+
+export const SAMPLE_WRITERS: Record<SampleFormat, SampleWriter> = {
+  h264: VIDEO,
+  hevc: HEVC_VIDEO,
+  'hlg-video': HEVC_VIDEO,
+  'spatial-video': { ...HEVC_VIDEO, writeFile: writeSpatialVideo },
+  jpeg: JPEG,
+  'gain-map-jpeg': JPEG,
+  'live-photo': { ...JPEG, writeFile: writeLivePhoto },
+  heic: HEIC,
+  'hlg-heic': HEIC,
+  raw: { extension: 'DNG', defaultSize: JPEG.defaultSize, writeFile: writeRaw },
+  screenshot: {
+    extension: 'PNG',
+    defaultSize: { width: 780, height: 1688 },
+    writeFile: writeScreenshot,
+  },
+  sticker: { extension: 'PNG', defaultSize: { width: 720, height: 720 }, writeFile: writeSticker },
+};
