@@ -73,7 +73,7 @@ export class OriginalDeleter {
     const { context, ledger } = this;
     const adjustedFreeBytes = await this.spaceTracker.readAdjustedFreeBytes();
     const knownJobIds = items.map(({ jobId }) => jobId).filter((jobId) => ledger.findRecord(jobId));
-    await forEachBatch(knownJobIds, PAIRS_PER_LOOKUP, (ids) => checkPairs(context, ledger, ids));
+    await this.checkAllPairs(knownJobIds);
 
     const blockers = items.map((item) => this.findBlocker(item, neededCopyIds));
     const confirmedAt = new Date(context.now()).toISOString();
@@ -119,7 +119,17 @@ export class OriginalDeleter {
       .requestDeletion(assetIds)
       .catch(logFailure(log, 'deletion-failed'));
     log.recordEvent('deletion-answered', { assetCount: assetIds.length, answer: answer ?? null });
-    return this.recordResults(intents, answer ?? null);
+    const outcomes = await this.recordResults(intents, answer ?? null);
+
+    // A copy can go missing while the prompt is open. The restore alert must not wait for a refresh.
+    await this.checkAllPairs([...outcomes.keys()]).catch(logFailure(log, 'deletion-lookup-failed'));
+    await this.ledger.commitChanges();
+    return outcomes;
+  }
+
+  private checkAllPairs(jobIds: string[]): Promise<void> {
+    const { context, ledger } = this;
+    return forEachBatch(jobIds, PAIRS_PER_LOOKUP, (batch) => checkPairs(context, ledger, batch));
   }
 
   /** Resolves with the outcomes that could be told, by job id. */

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 import { createRecordTable, memoizeLoad, type StorageContext } from '../storage';
 
-export const MAX_LOG_ENTRY_COUNT = 300;
+const MAX_LOG_ENTRY_COUNT = 300;
 
 /** A ring of keys, so that an event costs one small write however full the log is. */
 const LOG_FORMAT = {

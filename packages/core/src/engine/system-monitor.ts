@@ -22,6 +22,34 @@ export interface SystemMonitor extends Subscribable {
   dispose(): void;
 }
 
+interface Observer<Value> {
+  applyEvent(value: Value): void;
+  runQuery(): Promise<void>;
+}
+
+/** Drops a query's answer if an event, or the answer to a later query, has arrived before it. */
+function createObserver<Value>(
+  queryValue: () => Promise<Value>,
+  setValue: (value: Value) => void,
+): Observer<Value> {
+  let nextSequenceNumber = 0;
+  let appliedSequenceNumber = -1;
+
+  function applyValue(sequenceNumber: number, value: Value): void {
+    if (sequenceNumber < appliedSequenceNumber) return;
+    appliedSequenceNumber = sequenceNumber;
+    setValue(value);
+  }
+
+  return {
+    applyEvent: (value) => applyValue(nextSequenceNumber++, value),
+    async runQuery() {
+      const sequenceNumber = nextSequenceNumber++;
+      applyValue(sequenceNumber, await queryValue());
+    },
+  };
+}
+
 export async function createSystemMonitor(
   { library, device }: Services,
   log: DiagnosticsLog,
@@ -29,12 +57,17 @@ export async function createSystemMonitor(
   const accessEmitter = createEmitter();
   const statusEmitter = createEmitter();
   const logQueryFailure = logFailure(log, 'system-query-failed');
-  let [access, status] = await Promise.all([library.getAccess(), device.getStatus()]);
+  let access: LibraryAccess = 'undetermined';
+  let status: DeviceStatus = { isForeground: true, isOnline: true };
+
+  const accessObserver = createObserver(() => library.getAccess(), setAccess);
+  const statusObserver = createObserver(() => device.getStatus(), setStatus);
+  const queryAll = (): Promise<unknown> =>
+    Promise.all([accessObserver.runQuery(), statusObserver.runQuery()]);
 
   function setAccess(nextAccess: LibraryAccess): void {
     if (nextAccess === access) return;
     access = nextAccess;
-    log.recordEvent('access-changed', { access });
     accessEmitter.emit();
   }
 
@@ -42,45 +75,39 @@ export async function createSystemMonitor(
     const { isForeground, isOnline } = nextStatus;
     if (isForeground === status.isForeground && isOnline === status.isOnline) return;
     // Android sends no event when the user changes access in the system's settings.
-    if (isForeground && !status.isForeground) refreshAccess().catch(logQueryFailure);
+    if (isForeground && !status.isForeground) accessObserver.runQuery().catch(logQueryFailure);
     status = nextStatus;
     statusEmitter.emit();
   }
 
-  // An event that arrives during a query is newer than the query's answer.
-  async function refreshAccess(): Promise<void> {
-    const accessBefore = access;
-    const answer = await library.getAccess();
-    if (access === accessBefore) setAccess(answer);
+  const subscriptions = [
+    device.subscribe(statusObserver.applyEvent),
+    library.subscribe((event) => {
+      if (event.type === 'access-changed') accessObserver.applyEvent(event.access);
+    }),
+  ];
+  const dispose = (): void => subscriptions.forEach((unsubscribe) => unsubscribe());
+  try {
+    await queryAll();
+  } catch (error) {
+    dispose();
+    throw error;
   }
-
-  async function refreshStatus(): Promise<void> {
-    const statusBefore = status;
-    const answer = await device.getStatus();
-    if (status === statusBefore) setStatus(answer);
-  }
-
-  const unsubscribeFromDevice = device.subscribe(setStatus);
-  const unsubscribeFromLibrary = library.subscribe((event) => {
-    if (event.type === 'access-changed') setAccess(event.access);
-  });
+  accessEmitter.subscribe(() => log.recordEvent('access-changed', { access }));
 
   return {
     access: {
       subscribe: accessEmitter.subscribe,
       getAccess: () => access,
-      requestAccess: async () => setAccess(await library.requestAccess()),
+      requestAccess: () => library.requestAccess().then(accessObserver.applyEvent),
     },
     subscribe: statusEmitter.subscribe,
     hasAccess: () => access === 'granted' || access === 'limited',
     getStatus: () => status,
     readFreeBytes: () => device.getFreeBytes().catch(() => null),
     async refresh() {
-      await Promise.all([refreshAccess(), refreshStatus()]).catch(logQueryFailure);
+      await queryAll().catch(logQueryFailure);
     },
-    dispose() {
-      unsubscribeFromDevice();
-      unsubscribeFromLibrary();
-    },
+    dispose,
   };
 }

@@ -13,19 +13,24 @@ export const UNLOADED_REVIEW: Review = {
   totals: { originalBytes: 0, copyBytes: 0, waitingBytes: 0, freedBytes: 0, savedBytes: 0 },
 };
 
-/** A copy that Pare deleted in favour of a still smaller one lives on in that one. */
-function listSurvivingCopies(
-  ledger: Ledger,
-  deletions: DeletionIndex,
-  assetId: string,
-): LedgerEntry[] {
-  const entries = ledger.getCopyJobIds(assetId).map((jobId) => ledger.getRecord(jobId).entry);
-  return entries.filter(({ jobId, readBack, copy }) => {
-    if (readBack !== 'verified') return false;
-    return deletions.has(copy.assetId)
-      ? listSurvivingCopies(ledger, deletions, copy.assetId).length > 0
-      : ledger.findStatus(jobId)?.copyPresence !== 'missing';
-  });
+/** The asset's copies, less those that went missing. One that Pare deleted has its own entry. */
+function listCopies(ledger: Ledger, deletions: DeletionIndex, assetId: string): LedgerEntry[] {
+  return ledger
+    .getCopyJobIds(assetId)
+    .map((jobId) => ledger.getRecord(jobId).entry)
+    .filter(
+      ({ jobId, copy }) =>
+        deletions.has(copy.assetId) || ledger.findStatus(jobId)?.copyPresence !== 'missing',
+    );
+}
+
+/** A copy that Pare deleted in favour of a still smaller one counts for as long as that one does. */
+function hasVerifiedCopy(ledger: Ledger, deletions: DeletionIndex, assetId: string): boolean {
+  return listCopies(ledger, deletions, assetId).some(
+    ({ readBack, copy }) =>
+      readBack === 'verified' &&
+      (!deletions.has(copy.assetId) || hasVerifiedCopy(ledger, deletions, copy.assetId)),
+  );
 }
 
 /** An original that has several copies counts once. */
@@ -43,7 +48,7 @@ function computeTotals(
     totals.copyBytes += entry.copy.bytes;
   }
   for (const { original, isSpaceFreed } of deletions.values()) {
-    const copies = listSurvivingCopies(ledger, deletions, original.assetId);
+    const copies = listCopies(ledger, deletions, original.assetId);
     const savedBytes = copies.reduce((bytes, { copy }) => bytes - copy.bytes, original.bytes);
     totals.savedBytes += savedBytes;
     if (isSpaceFreed) totals.freedBytes += savedBytes;
@@ -80,7 +85,7 @@ export function buildReview(ledger: Ledger, previous: Review, nowMs: number): Re
     (entry) =>
       isShown(entry) &&
       !isRetentionOver(entry, nowMs) &&
-      listSurvivingCopies(ledger, deletions, entry.original.assetId).length === 0,
+      !hasVerifiedCopy(ledger, deletions, entry.original.assetId),
   );
 
   return { isLoaded: true, items, restoreAlerts, totals: computeTotals(ledger, deletions, items) };

@@ -1,4 +1,10 @@
-import { getErrorCode, getErrorMessage, type Job } from '@pare/contracts';
+import {
+  COMPARE_CLIP_DURATION_SEC,
+  type CopyReport,
+  getErrorCode,
+  getErrorMessage,
+  type Job,
+} from '@pare/contracts';
 
 /** The fraction of the source that a copy must save to be saved without the user looking at it. */
 export const MIN_AUTO_SAVE_SAVING = 0.1;
@@ -34,4 +40,11 @@ export function canAutoSave(job: Job): boolean {
 /** The library cannot tell yet whether the job's copy was saved. */
 export function isParked(job: Job): boolean {
   return job.state === 'saving' && job.error !== null;
+}
+
+/** Centres the clip on the weakest moment, as far as the video's length allows. */
+export function getCompareClipStartSec({ quality, output }: CopyReport): number {
+  const centredStartSec = (quality?.weakestTimeSec ?? 0) - COMPARE_CLIP_DURATION_SEC / 2;
+  const lastStartSec = (output.durationSec ?? 0) - COMPARE_CLIP_DURATION_SEC;
+  return Math.max(0, Math.min(centredStartSec, lastStartSec));
 }

@@ -1,7 +1,5 @@
 import {
   type AssetSnapshot,
-  COMPARE_CLIP_DURATION_SEC,
-  type CopyReport,
   type Estimator,
   type Job,
   type LibraryItem,
@@ -19,6 +17,7 @@ import type { EngineContext } from '../engine/context';
 import { removeWorkFile } from '../engine/work-files';
 import { toWritableAttributes } from '../ledger';
 import { assertFreeSpace } from './free-space';
+import { getCompareClipStartSec } from './job-rules';
 import type { ProgressTracker } from './progress-tracker';
 import type { QueueRegistry } from './queue-registry';
 import type { JobRecord } from './records';
@@ -27,13 +26,6 @@ export interface RunDependencies {
   registry: QueueRegistry;
   estimator: Estimator;
   progress: ProgressTracker;
-}
-
-/** Centres the clip on the weakest moment, as far as the video's length allows. */
-export function getCompareClipStartSec({ quality, output }: CopyReport): number {
-  const centredStartSec = (quality?.weakestTimeSec ?? 0) - COMPARE_CLIP_DURATION_SEC / 2;
-  const lastStartSec = (output.durationSec ?? 0) - COMPARE_CLIP_DURATION_SEC;
-  return Math.max(0, Math.min(centredStartSec, lastStartSec));
 }
 
 /** For the estimator, which reads neither of the two dates. */

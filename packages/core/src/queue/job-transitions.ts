@@ -1,7 +1,7 @@
 import type { JobState } from '@pare/contracts';
 
 /** Every change of state that a job can make. `docs/architecture/state-machine.md` has the causes. */
-export const JOB_TRANSITIONS: Record<JobState, readonly JobState[]> = {
+const JOB_TRANSITIONS: Record<JobState, readonly JobState[]> = {
   queued: ['fetching', 'encoding', 'cancelled', 'failed'],
   fetching: ['encoding', 'paused', 'cancelled', 'failed'],
   encoding: ['encoded', 'paused', 'cancelled', 'skipped', 'failed'],

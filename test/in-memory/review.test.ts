@@ -1,0 +1,141 @@
+import { describe, expect, test } from 'vitest';
+
+import { CLIP, DAY_MS, launchAppWithCopy, MB } from './test-app';
+
+async function launchAppAfterDeletion() {
+  const setup = await launchAppWithCopy({ bytes: 1000 * MB });
+  await setup.app.deleteOriginals(setup.jobId);
+  return { ...setup, savedBytes: 1000 * MB - setup.library.getAsset(setup.copyId).bytes };
+}
+
+describe('the review', () => {
+  test('lists a new copy first, without another refresh', async () => {
+    const { app, library } = await launchAppWithCopy();
+    const [olderItem] = (await app.loadReview()).items;
+    app.nowMs += 1000;
+
+    const job = await app.runJob(library.addAsset(CLIP));
+
+    const { items } = app.ledger.getReview();
+    expect(items[0]).toMatchObject({ entry: { jobId: job.id }, blocker: null });
+    expect(items[1]).toBe(olderItem);
+  });
+
+  test('counts an original with two copies once', async () => {
+    const { app, library, jobId, originalId } = await launchAppWithCopy();
+    const secondJob = await app.runJob(originalId, { compressAgain: true });
+    expect((await app.loadReview()).totals.originalBytes).toBe(10 * MB);
+
+    await app.deleteOriginals(jobId, secondJob.id);
+
+    expect(library.deletionPrompts).toEqual([[originalId]]);
+    expect(app.ledger.getReview().totals).toMatchObject({
+      waitingBytes: 10 * MB,
+      savedBytes: 10 * MB - 2 * secondJob.outputBytes!,
+    });
+  });
+
+  test.each([1, 40])('lists a restored original again, seen after %i days', async (dayCount) => {
+    const { app, library, originalId } = await launchAppAfterDeletion();
+    library.restoreAsset(originalId);
+    app.nowMs += dayCount * DAY_MS;
+
+    expect(await app.loadReview()).toMatchObject({
+      items: [{ entry: { deletion: null }, blocker: null }],
+      totals: { waitingBytes: 0, freedBytes: 0, savedBytes: 0 },
+    });
+  });
+
+  test('leaves out a dismissed pair, whose original still counts as compressed', async () => {
+    const { app, jobId, originalId } = await launchAppWithCopy();
+    await app.ledger.dismissEntry(jobId);
+    await app.relaunch();
+
+    expect((await app.loadReview()).items).toEqual([]);
+    expect(app.ledger.isCompressed(originalId)).toBe(true);
+  });
+});
+
+describe('a restore alert', () => {
+  test('appears for 30 days when the copy goes missing', async () => {
+    const { app, library, jobId, copyId } = await launchAppAfterDeletion();
+    library.trashAsset(copyId);
+
+    app.nowMs += 29 * DAY_MS;
+    expect((await app.loadReview()).restoreAlerts).toMatchObject([{ jobId }]);
+    app.nowMs += DAY_MS;
+    expect((await app.loadReview()).restoreAlerts).toEqual([]);
+  });
+
+  test('appears at once when the copy goes missing while the prompt is open', async () => {
+    const { app, system, library, jobId, copyId } = await launchAppWithCopy();
+    await app.loadReview();
+    system.intercept('library.requestDeletion', (_call, proceed) => {
+      library.trashAsset(copyId);
+      return proceed();
+    });
+
+    await app.deleteOriginals(jobId);
+
+    expect(app.ledger.getReview().restoreAlerts).toMatchObject([{ jobId }]);
+  });
+
+  test('follows a chain of copies to its end', async () => {
+    const { app, library, copyId } = await launchAppAfterDeletion();
+    const lastJob = await app.runJob(copyId, { compressAgain: true });
+    await app.deleteOriginals(lastJob.id);
+    expect(await app.loadReview()).toMatchObject({
+      restoreAlerts: [],
+      totals: { savedBytes: 1000 * MB - lastJob.outputBytes! },
+    });
+
+    library.trashAsset(lastJob.savedAssetId!);
+
+    expect(await app.loadReview()).toMatchObject({
+      restoreAlerts: { length: 2 },
+      totals: { savedBytes: 1000 * MB },
+    });
+  });
+});
+
+describe('space', () => {
+  test('counts as freed on return from emptying the recently-deleted area', async () => {
+    const { app, system, library, savedBytes } = await launchAppAfterDeletion();
+    await app.loadReview();
+
+    system.device.setForeground(false);
+    library.emptyTrash();
+    system.device.setForeground(true);
+    await app.queues.waitUntilIdle();
+
+    expect(app.ledger.getReview().totals).toMatchObject({
+      waitingBytes: 0,
+      freedBytes: savedBytes,
+    });
+  });
+
+  test('counts as freed although later copies have used it', async () => {
+    const { app, library, savedBytes } = await launchAppAfterDeletion();
+    await app.runQueue(library.addAssets(3, { bytes: 1000 * MB }));
+    library.emptyTrash();
+
+    expect((await app.loadReview()).totals.freedBytes).toBe(savedBytes);
+  });
+
+  test('does not count as freed because an output was discarded', async () => {
+    const { app, library, jobId } = await launchAppWithCopy();
+    const largeJob = await app.runJob(library.addAsset({ bytes: 1000 * MB }), { autoSave: false });
+    await app.deleteOriginals(jobId);
+
+    await app.queues.discardJob(largeJob.id);
+
+    expect((await app.loadReview()).totals.freedBytes).toBe(0);
+  });
+
+  test('counts as freed after 30 days', async () => {
+    const { app, savedBytes } = await launchAppAfterDeletion();
+    app.nowMs += 30 * DAY_MS;
+
+    expect((await app.loadReview()).totals.freedBytes).toBe(savedBytes);
+  });
+});
