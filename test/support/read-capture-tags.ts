@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import readExif from 'exif-reader';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { probeVideo } from './read-video';
 
@@ -21,15 +21,23 @@ function toSignedDegrees(parts: number[] | undefined, reference: string | undefi
   );
 }
 
+/** Older PNG writers put Exif into a text chunk, as hexadecimal under a name and a length. */
+function findExifBlock({ exif, comments }: Metadata) {
+  const text = comments?.find(({ keyword }) => keyword === 'Raw profile type exif')?.text;
+  return exif ?? (text ? Buffer.from(text.split('\n').slice(3).join(''), 'hex') : undefined);
+}
+
 /** Read by sharp and exif-reader, which share no code with Pare's own inspection. */
 export async function readPhotoTags(filePath: string): Promise<CaptureTags> {
-  const { exif } = await sharp(await readFile(filePath)).metadata();
+  const metadata = await sharp(await readFile(filePath)).metadata();
+  const exif = findExifBlock(metadata);
+  const xmpTime = metadata.xmp?.toString().match(/DateCreated(?:>|=")([^<"]+)/)?.[1] ?? null;
   const tags = exif && readExif(exif);
   // exif-reader returns the local time as if it were UTC.
   const localTime = tags?.Photo?.DateTimeOriginal?.toISOString().slice(0, 19);
   const gps = tags?.GPSInfo;
   return {
-    capturedAt: localTime ? localTime + (tags?.Photo?.OffsetTimeOriginal ?? '') : null,
+    capturedAt: localTime ? localTime + (tags?.Photo?.OffsetTimeOriginal ?? '') : xmpTime,
     latitude: toSignedDegrees(gps?.GPSLatitude, gps?.GPSLatitudeRef),
     longitude: toSignedDegrees(gps?.GPSLongitude, gps?.GPSLongitudeRef),
   };

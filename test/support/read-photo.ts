@@ -1,16 +1,23 @@
-import { readFile } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { execa } from 'execa';
 import sharp, { type Sharp } from 'sharp';
-import { createTemporaryPath } from './test-sandbox';
 
-/** The upright picture, decoded by sharp or, for `.heic`, by libheif. */
+/** The upright picture, decoded by sharp or, for `.heic` and `.heif`, by libheif. */
 export async function readPhoto(filePath: string): Promise<Sharp> {
-  if (!filePath.endsWith('.heic')) {
+  if (!/\.hei[cf]$/i.test(filePath)) {
     return sharp(await readFile(filePath), { autoOrient: true });
   }
-  const pngPath = createTemporaryPath('decoded.png');
-  await execa('heif-convert', [filePath, pngPath]);
-  return sharp(pngPath);
+  const directory = await mkdtemp(path.join(tmpdir(), 'pare-test-'));
+  try {
+    // Newer libheif installs this name as a link to heif-dec.
+    await execa('heif-convert', [filePath, path.join(directory, 'image.png')]);
+    const [firstFileName] = (await readdir(directory)).sort();
+    return sharp(await readFile(path.join(directory, firstFileName)));
+  } finally {
+    await rm(directory, { recursive: true });
+  }
 }
 
 /** RGBA in sRGB, row by row. */

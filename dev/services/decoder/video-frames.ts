@@ -65,10 +65,10 @@ function buildIndexExpression(timesSec: number[], low = 0, high = timesSec.lengt
  * So each frame is stamped with its index in `timesSec`, and `fps` emits one frame per index.
  */
 function buildSelectionFilters(timesSec: number[]): string[] {
+  // The fraction rounds down for frames but up for the end of the stream, which keeps the last frame.
   return [
-    'tpad=stop=-1:stop_mode=clone',
-    `setpts='${buildIndexExpression(timesSec)}/TB'`,
-    'fps=1:start_time=0',
+    `setpts='(${buildIndexExpression(timesSec)}+0.25)/TB'`,
+    'fps=1:start_time=0:eof_action=pass',
   ];
 }
 
@@ -116,12 +116,12 @@ async function runPass<Picture>(
   const findFrameTime = (timeSec: number): number | undefined =>
     frameTimesSec.findLast((frameTimeSec) => frameTimeSec <= timeSec + TIME_TOLERANCE_SEC);
   const hasStartedLate = seekSec > 0 && findFrameTime(timesSec[0]) === undefined;
-  if (hasStartedLate || pictures.length < timesSec.length) {
+  if (hasStartedLate || pictures.length === 0) {
     return null;
   }
   return timesSec.map((timeSec, index) => ({
     timeSec: findFrameTime(timeSec) ?? frameTimesSec[0],
-    picture: pictures[index],
+    picture: pictures[Math.min(index, pictures.length - 1)],
   }));
 }
 
