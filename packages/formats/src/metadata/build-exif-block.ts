@@ -59,6 +59,11 @@ const CAPTURE_TIME_TAGS: number[] = [
 ];
 
 const EXIF_VERSION = '0232';
+const FLASHPIX_VERSION = '0100';
+const YCBCR_COMPONENTS = Uint8Array.of(1, 2, 3, 0);
+const CENTERED_CHROMA = 1;
+const DEFAULT_RESOLUTION = [72, 1];
+const INCH_UNIT = 2;
 const GPS_VERSION = [2, 3, 0, 0];
 const COLOR_SPACE = { srgb: 1, uncalibrated: 0xffff };
 const ARC_SECOND_DENOMINATOR = 10_000;
@@ -136,6 +141,18 @@ function setOpaqueBytes(directory: TiffDirectory, tag: number, bytes: Uint8Array
   directory.fields.set(tag, { type: FIELD_TYPE.undefined, bytes });
 }
 
+/** The tags that the Exif standard requires in every block, with their default values. */
+function setMandatoryFields({ image, photo }: ExifData): void {
+  setOpaqueBytes(photo, EXIF_TAG.version, encodeLatin1(EXIF_VERSION));
+  setOpaqueBytes(photo, EXIF_TAG.flashpixVersion, encodeLatin1(FLASHPIX_VERSION));
+  setOpaqueBytes(photo, EXIF_TAG.componentsConfiguration, YCBCR_COMPONENTS);
+  setIntegers(image, IMAGE_TAG.chromaPositioning, 'short', [CENTERED_CHROMA]);
+  if (image.fields.has(IMAGE_TAG.xResolution)) return;
+  setIntegers(image, IMAGE_TAG.xResolution, 'rational', DEFAULT_RESOLUTION);
+  setIntegers(image, IMAGE_TAG.yResolution, 'rational', DEFAULT_RESOLUTION);
+  setIntegers(image, IMAGE_TAG.resolutionUnit, 'short', [INCH_UNIT]);
+}
+
 /** Builds the Exif block of a copy, from its TIFF header on. It fits a JPEG APP1 segment. */
 export async function buildExifBlock(
   source: ByteSource,
@@ -148,7 +165,7 @@ export async function buildExifBlock(
   const { capturedAt, location, cameraMake, cameraModel } = copy.metadata;
 
   const exif = copyValidFields(sourceExif, copy.metadata);
-  setOpaqueBytes(exif.photo, EXIF_TAG.version, encodeLatin1(EXIF_VERSION));
+  setMandatoryFields(exif);
   setPixelDescription(exif, copy);
   if (capturedAt) setCaptureTime(exif.photo, capturedAt);
   if (location) setLocation(exif.gps, location);

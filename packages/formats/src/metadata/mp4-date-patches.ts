@@ -1,4 +1,5 @@
 import type { ByteSource, CaptureTimestamp } from '@pare/contracts';
+import { createBufferedSource } from '../binary/byte-source';
 import { concatBytes, createDataView } from '../binary/bytes';
 import {
   FULL_BOX_PREFIX_BYTES,
@@ -47,9 +48,10 @@ function collectPatches(parent: Uint8Array, parentOffset: number, seconds: numbe
  * Encoders put the current time there, and Android's library takes a video's date from it.
  */
 export async function createMp4DatePatches(
-  source: ByteSource,
+  file: ByteSource,
   timestamp: CaptureTimestamp,
 ): Promise<FilePatch[]> {
+  const source = createBufferedSource(file);
   const movieBox = await requireFileBox(source, 'moov');
   const seconds = Math.floor((toEpochMs(timestamp) - QUICKTIME_EPOCH_MS) / 1000);
   return collectPatches(await readBoxBody(source, movieBox), movieBox.bodyStart, seconds);

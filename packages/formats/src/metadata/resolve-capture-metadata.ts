@@ -5,7 +5,13 @@ import type {
   GeoLocation,
 } from '@pare/contracts';
 import { createLocation, isSameLocation } from './location';
-import { formatInstant, getOffsetMinutes, inferOffsetMinutes, isPlausibleDate } from './timestamp';
+import {
+  formatInstant,
+  getOffsetMinutes,
+  inferOffsetMinutes,
+  isPlausibleDate,
+  isSameCaptureTime,
+} from './timestamp';
 
 function resolveCaptureTime(
   fileTime: CaptureTimestamp | null,
@@ -15,7 +21,8 @@ function resolveCaptureTime(
   if (fileTime === null) return formatInstant(libraryTimeMs, null);
   // The library guessed a zone for this local time. The copy must not state that guess as a fact.
   if (inferOffsetMinutes(fileTime, libraryTimeMs) !== null) return fileTime;
-  return formatInstant(libraryTimeMs, getOffsetMinutes(fileTime));
+  const libraryTime = formatInstant(libraryTimeMs, getOffsetMinutes(fileTime));
+  return isSameCaptureTime(fileTime, libraryTime) ? fileTime : libraryTime;
 }
 
 function resolveLocation(

@@ -86,8 +86,9 @@ export function formatInstant(epochMs: number, offsetMinutes: number | null): Ca
 /** A local time in an unknown zone is read in the device's zone, as galleries read it. */
 export function toEpochMs(timestamp: CaptureTimestamp): number {
   const { wallClockMs, zone } = requireDateTime(timestamp);
-  if (zone === 'local') return new Date(formatDateTime({ wallClockMs, zone })).getTime();
-  return zone === 'utc' ? wallClockMs : wallClockMs - zone * MS_PER_MINUTE;
+  if (zone !== 'local') return zone === 'utc' ? wallClockMs : wallClockMs - zone * MS_PER_MINUTE;
+  const [year, month, day, hour, minute, second] = timestamp.split(/\D/).map(Number);
+  return new Date(year, month - 1, day, hour, minute, second).getTime();
 }
 
 export function getOffsetMinutes(timestamp: CaptureTimestamp): number | null {

@@ -22,7 +22,7 @@ import {
   parseItems,
 } from './heif-items';
 import { describePrimaryPicture } from './heif-picture';
-import { findDeclaredVideo } from './motion-photo';
+import { type ByteRange, findDeclaredVideo } from './motion-photo';
 import { MAX_METADATA_BYTES, type ParsedImage } from './parsed-image';
 
 const AUXILIARY_TYPE_PATTERN = {
@@ -85,10 +85,24 @@ async function readMetadataItem(
   return concatBytes(parts);
 }
 
+/** A motion photo's video is wrapped in an `mpvd` box, or is a second file appended as it is. */
+async function findTopLevelVideo(source: ByteSource): Promise<ByteRange | null> {
+  const wrapper = await findFileBox(source, 'mpvd');
+  if (wrapper) {
+    return {
+      offset: wrapper.bodyStart,
+      length: Math.min(wrapper.end, source.size) - wrapper.bodyStart,
+    };
+  }
+  const firstHeader = await requireFileBox(source, 'ftyp');
+  const secondHeader = await findFileBox(source, 'ftyp', firstHeader.end);
+  return secondHeader && { offset: secondHeader.start, length: source.size - secondHeader.start };
+}
+
 /** An image sequence keeps its frames in a track, and need not have a still item. */
-async function findSequence(source: ByteSource): Promise<ParsedImage | null> {
+async function findSequence(source: ByteSource, imageEnd: number): Promise<ParsedImage | null> {
   const movieBox = await findFileBox(source, 'moov');
-  if (!movieBox) return null;
+  if (!movieBox || movieBox.start > imageEnd) return null;
   const { tracks } = parseMovie(await readBoxBody(source, movieBox));
   const track = tracks.find(
     ({ handler, samples }) => (handler === 'pict' || handler === 'vide') && samples.sampleCount > 1,
@@ -101,7 +115,10 @@ async function findSequence(source: ByteSource): Promise<ParsedImage | null> {
   };
 }
 
-async function parseStill(source: ByteSource): Promise<ParsedImage> {
+async function parseStill(
+  source: ByteSource,
+  topLevelVideo: ByteRange | null,
+): Promise<ParsedImage> {
   const meta = await readBoxBody(source, await requireFileBox(source, 'meta'));
   const metaBoxes = parseBoxes(meta.subarray(FULL_BOX_PREFIX_BYTES));
   const itemsById = parseItems(metaBoxes);
@@ -121,10 +138,7 @@ async function parseStill(source: ByteSource): Promise<ParsedImage> {
   const xmp = decodeXmp(await readMetadata((item) => item.contentType === 'application/rdf+xml'));
 
   const samsungBlocks = await readSamsungTrailer(source);
-  const videoBox = await findFileBox(source, 'mpvd');
-  const embeddedVideoBytes = videoBox
-    ? Math.min(videoBox.end, source.size) - videoBox.bodyStart
-    : ((await findDeclaredVideo(source, xmp, samsungBlocks))?.length ?? 0);
+  const video = topLevelVideo ?? (await findDeclaredVideo(source, xmp, samsungBlocks));
   return {
     ...describePrimaryPicture(primary, itemsById),
     hasGainMap:
@@ -136,7 +150,7 @@ async function parseStill(source: ByteSource): Promise<ParsedImage> {
       hasSamsungBlock(samsungBlocks, SAMSUNG_BLOCK_TYPE.depthMap),
     hasExtraImages: hasIndependentPicture(items, primary.id, groups),
     isSpatial,
-    embeddedVideoBytes,
+    embeddedVideoBytes: video?.length ?? 0,
     exif,
     xmp,
   };
@@ -144,5 +158,7 @@ async function parseStill(source: ByteSource): Promise<ParsedImage> {
 
 /** Parses HEIC and AVIF, which differ only in their codec. */
 export async function parseHeif(source: ByteSource): Promise<ParsedImage> {
-  return (await findSequence(source)) ?? parseStill(source);
+  const video = await findTopLevelVideo(source);
+  const sequence = await findSequence(source, video?.offset ?? source.size);
+  return sequence ?? parseStill(source, video);
 }

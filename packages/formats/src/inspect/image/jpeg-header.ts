@@ -94,15 +94,17 @@ export async function readJpegHeader(source: ByteSource, imageOffset: number): P
   throw createCorruptError(`The JPEG header has more than ${MAX_SEGMENT_COUNT} segments`);
 }
 
+export function filterSegments(header: JpegHeader, signature: string): JpegSegment[] {
+  return header.applicationSegments.filter(({ bodyPrefix }) => hasSignature(bodyPrefix, signature));
+}
+
 /** Reads what follows `signature` in the first segments that begin with it. */
 export async function readSegmentPayloads(
   source: ByteSource,
   header: JpegHeader,
   signature: string,
 ): Promise<SegmentPayload[]> {
-  const segments = header.applicationSegments.filter(({ bodyPrefix }) =>
-    hasSignature(bodyPrefix, signature),
-  );
+  const segments = filterSegments(header, signature);
   const payloads: SegmentPayload[] = [];
   for (const { bodyStart, end } of segments.slice(0, MAX_SEGMENTS_PER_SIGNATURE)) {
     const offset = bodyStart + signature.length;

@@ -2,12 +2,22 @@ import type { ByteSource } from '@pare/contracts';
 import { findSignature } from '../../binary/byte-source';
 import { concatBytes, hasSignature } from '../../binary/bytes';
 import { createTruncatedError } from '../../binary/format-errors';
-import { EXIF_SIGNATURE, MARKER_BYTES } from '../../containers/jpeg-segments';
+import {
+  EXIF_SIGNATURE,
+  EXTENDED_XMP_SIGNATURE,
+  MARKER_BYTES,
+} from '../../containers/jpeg-segments';
 import { parseExifBlock } from '../../metadata/exif-reader';
 import { hasSamsungBlock, readSamsungTrailer, SAMSUNG_BLOCK_TYPE } from '../samsung-trailer';
 import { type ColorModel, getImageColor } from './image-color';
 import { findAppendedImages } from './jpeg-appended-images';
-import { type JpegHeader, readJpegHeader, readJpegXmp, readSegmentPayloads } from './jpeg-header';
+import {
+  filterSegments,
+  type JpegHeader,
+  readJpegHeader,
+  readJpegXmp,
+  readSegmentPayloads,
+} from './jpeg-header';
 import {
   type ByteRange,
   findDeclaredVideo,
@@ -27,14 +37,16 @@ async function endsWithEndMarker(source: ByteSource): Promise<boolean> {
   return hasSignature(await source.read(source.size - MARKER_BYTES, MARKER_BYTES), END_OF_IMAGE);
 }
 
-/**
- * JPEG states no length for its image data, so only a search for the end marker tells a truncated
- * file from one with a vendor's trailer. Returns the video in that trailer, if it has one.
- */
-async function searchTrailer(source: ByteSource, scanOffset: number): Promise<ByteRange | null> {
+/** JPEG states no length for its image data, so this reads through it. */
+async function findImageEnd(source: ByteSource, scanOffset: number): Promise<number | null> {
   const markerOffset = await findSignature(source, END_OF_IMAGE, scanOffset);
-  if (markerOffset === null) throw createTruncatedError('The file ends inside its JPEG image data');
-  return findUndeclaredVideo(source, markerOffset + MARKER_BYTES);
+  return markerOffset === null ? null : markerOffset + MARKER_BYTES;
+}
+
+/** The picture's base64 data can lie anywhere in megabytes of extended XMP, which is not read. */
+function hasXmpPicture(header: JpegHeader, xmp: string, prefix: string): boolean {
+  const isExtended = filterSegments(header, EXTENDED_XMP_SIGNATURE).length > 0;
+  return xmp.includes(isExtended ? `${prefix}:` : `${prefix}:Data`);
 }
 
 /** XMP outlives the depth map that it announces, so the data must be in it or after the image. */
@@ -43,10 +55,10 @@ async function hasAnnouncedDepth(
   header: JpegHeader,
   xmp: string,
 ): Promise<boolean> {
-  if (xmp.includes('GDepth:Data')) return true;
+  if (hasXmpPicture(header, xmp, 'GDepth')) return true;
   if (!DEPTH_XMP_PATTERN.test(xmp)) return false;
-  const markerOffset = await findSignature(source, END_OF_IMAGE, header.scanOffset);
-  return markerOffset !== null && markerOffset + MARKER_BYTES < source.size;
+  const imageEnd = await findImageEnd(source, header.scanOffset);
+  return imageEnd !== null && imageEnd < source.size;
 }
 
 async function readAppendedContent(
@@ -64,14 +76,16 @@ async function readAppendedContent(
   const roles = images.map(({ role }) => role);
   // Cardboard Camera and VR180 keep the right eye's panorama in the XMP.
   const isSpatial =
-    roles.includes('stereo-view') || (xmp.includes('GImage:Data') && xmp.includes('GPano:'));
+    roles.includes('stereo-view') ||
+    (hasXmpPicture(header, xmp, 'GImage') && xmp.includes('GPano:'));
 
   // A trailer that is located from the end of the file proves that the file is complete.
-  const isEndKnown =
-    imagesEnd < source.size || (!isVideoAnnounced(xmp) && (await endsWithEndMarker(source)));
-  if (!isEndKnown && !isSpatial) {
+  const isComplete = imagesEnd < source.size || (await endsWithEndMarker(source));
+  if (!video && !isSpatial && (!isComplete || isVideoAnnounced(xmp))) {
     const lastScanOffset = Math.max(...[header, ...images].map(({ scanOffset }) => scanOffset));
-    video = await searchTrailer(source, lastScanOffset);
+    const trailerOffset = await findImageEnd(source, lastScanOffset);
+    if (trailerOffset !== null) video = await findUndeclaredVideo(source, trailerOffset);
+    else if (!isComplete) throw createTruncatedError('The file ends inside its JPEG image data');
   }
   return {
     isSpatial,

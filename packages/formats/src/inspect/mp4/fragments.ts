@@ -91,7 +91,7 @@ function addTrackRun(body: Uint8Array, fragment: TrackFragment, previousDataEnd:
     const sampleBytes = flags & RUN_FLAG.size ? reader.readUint32() : fragment.sampleBytes;
     if (flags & RUN_FLAG.sampleFlags) reader.skip(4);
     const offsetTicks = flags & RUN_FLAG.compositionOffset ? reader.readInt32() : 0;
-    timeline?.addRun(samplesPerStep, durationTicks, offsetTicks, sampleBytes * samplesPerStep);
+    timeline?.addRun(samplesPerStep, durationTicks, offsetTicks, (_, count) => count * sampleBytes);
     end += sampleBytes * samplesPerStep;
   }
   if (timeline && sampleCount > 0)

@@ -1,6 +1,7 @@
+import { createCorruptError } from '../../binary/format-errors';
 import { createTimeSlicer } from '../../time-slicer';
 import { getDataRange, RUN_ENTRY_BYTES, type SampleTable, sumSampleBytes } from './sample-table';
-import type { TrackTimeline } from './track-timeline';
+import type { ByteCounter, TrackTimeline } from './track-timeline';
 
 /** A few milliseconds of work in an interpreter. */
 const MIN_SAMPLES_PER_BATCH = 4096;
@@ -22,6 +23,8 @@ export async function addTableRuns(table: SampleTable, timeline: TrackTimeline):
   let offsetTicks = 0;
   let batchEnd = 0;
   let index = 0;
+  const sumBytes: ByteCounter = (indexInRun, count) =>
+    sumSampleBytes(table, index + indexInRun, count);
 
   timeline.dataRange = getDataRange(table);
   while (index < sampleCount) {
@@ -45,7 +48,10 @@ export async function addTableRuns(table: SampleTable, timeline: TrackTimeline):
     if (durationRunEnd > index && durationRunEnd < runEnd) runEnd = durationRunEnd;
     if (compositionRunEnd > index && compositionRunEnd < runEnd) runEnd = compositionRunEnd;
     const count = runEnd - index;
-    timeline.addRun(count, durationTicks, offsetTicks, sumSampleBytes(table, index, count));
+    timeline.addRun(count, durationTicks, offsetTicks, sumBytes);
     index += count;
+  }
+  if (sampleCount > 1 && timeline.decodeTicks <= 0) {
+    throw createCorruptError(`A track has ${sampleCount} samples but no duration`);
   }
 }

@@ -7,9 +7,14 @@ interface EditTotals extends Edit {
   byteCount: number;
   firstTicks: number;
   lastTicks: number;
-  lastDurationTicks: number;
+  /** Of the last sample in decoding order, where muxers put the final frame's duration. */
+  finalDurationTicks: number;
+  totalDurationTicks: number;
   maxDurationTicks: number;
 }
+
+/** Sums the sizes of `sampleCount` samples, from `indexInRun` on. */
+export type ByteCounter = (indexInRun: number, sampleCount: number) => number;
 
 export interface PresentedSamples {
   sampleCount: number;
@@ -17,6 +22,31 @@ export interface PresentedSamples {
   maxSampleDurationSec: number;
   samplesPerSec: number;
   bitsPerSec: number;
+}
+
+interface EditDurations {
+  durationSec: number;
+  /** With whole first and last frames, so that an edit that cuts them does not change the rates. */
+  uncutDurationSec: number;
+  maxSampleDurationSec: number;
+}
+
+function measureEdit(edit: EditTotals, trackStartTicks: number, timescale: number): EditDurations {
+  const { firstTicks, lastTicks, finalDurationTicks, sampleCount } = edit;
+  const ticksPerSec = timescale * edit.rate;
+  const spanTicks = lastTicks - firstTicks;
+  const shownTicks = Math.min(finalDurationTicks, edit.endTicks - lastTicks);
+  const meanTicks = sampleCount > 1 ? spanTicks / (sampleCount - 1) : finalDurationTicks;
+  const uncutTicks = Math.max(shownTicks, Math.min(meanTicks, finalDurationTicks));
+  // Decoding times trail reordered frames, so the sample durations lack the final intervals.
+  const unlistedTicks = spanTicks + finalDurationTicks - edit.totalDurationTicks;
+  const maxTicks = Math.max(edit.maxDurationTicks, finalDurationTicks + unlistedTicks);
+  return {
+    durationSec:
+      (lastTicks + shownTicks - Math.max(edit.startTicks, trackStartTicks)) / ticksPerSec,
+    uncutDurationSec: (spanTicks + uncutTicks) / ticksPerSec,
+    maxSampleDurationSec: maxTicks / ticksPerSec,
+  };
 }
 
 /** Measures what a track presents, from runs of samples and in constant memory. */
@@ -37,16 +67,22 @@ export class TrackTimeline {
       byteCount: 0,
       firstTicks: Infinity,
       lastTicks: -Infinity,
-      lastDurationTicks: 0,
+      finalDurationTicks: 0,
+      totalDurationTicks: 0,
       maxDurationTicks: 0,
     }));
   }
 
   /**
    * Appends `sampleCount` samples that share a duration and a composition offset. This runs once
-   * per frame for reordered video, so the common path allocates nothing and calls nothing.
+   * per frame for reordered video, so it allocates nothing.
    */
-  addRun(sampleCount: number, durationTicks: number, offsetTicks: number, byteCount: number): void {
+  addRun(
+    sampleCount: number,
+    durationTicks: number,
+    offsetTicks: number,
+    sumBytes: ByteCounter,
+  ): void {
     const runFirstTicks = this.decodeTicks + offsetTicks;
     const runLastTicks = runFirstTicks + (sampleCount - 1) * durationTicks;
     this.decodeTicks += sampleCount * durationTicks;
@@ -67,42 +103,33 @@ export class TrackTimeline {
       const firstTicks = runFirstTicks + leadingCount * durationTicks;
       const lastTicks = runLastTicks - trailingCount * durationTicks;
       edit.sampleCount += presentedCount;
-      edit.byteCount += (byteCount * presentedCount) / sampleCount;
+      edit.byteCount += sumBytes(leadingCount, presentedCount);
+      edit.totalDurationTicks += presentedCount * durationTicks;
       if (durationTicks > edit.maxDurationTicks) edit.maxDurationTicks = durationTicks;
       if (firstTicks < edit.firstTicks) edit.firstTicks = firstTicks;
-      if (lastTicks > edit.lastTicks) {
-        edit.lastTicks = lastTicks;
-        // Muxers that do not know the final frame's duration write 0.
-        if (durationTicks > 0) edit.lastDurationTicks = durationTicks;
-      }
+      if (lastTicks > edit.lastTicks) edit.lastTicks = lastTicks;
+      // Muxers that do not know the final frame's duration write 0.
+      if (durationTicks > 0) edit.finalDurationTicks = durationTicks;
     }
   }
 
   /** Returns `null` if the track presents nothing. */
   getPresentedSamples(): PresentedSamples | null {
-    let sampleCount = 0;
-    let byteCount = 0;
-    let durationSec = 0;
-    let maxSampleDurationSec = 0;
-    // An edit can cut its first and last frames short, which must not change the rates.
-    let uncutDurationSec = 0;
-    for (const edit of this.edits.filter((candidate) => candidate.sampleCount > 0)) {
-      const ticksPerSec = this.timescale * edit.rate;
-      const uncutEndTicks = edit.lastTicks + edit.lastDurationTicks;
-      const startTicks = Math.max(edit.startTicks, this.earliestTicks);
-      sampleCount += edit.sampleCount;
-      byteCount += edit.byteCount;
-      durationSec += (Math.min(edit.endTicks, uncutEndTicks) - startTicks) / ticksPerSec;
-      uncutDurationSec += (uncutEndTicks - edit.firstTicks) / ticksPerSec;
-      maxSampleDurationSec = Math.max(maxSampleDurationSec, edit.maxDurationTicks / ticksPerSec);
-    }
+    const edits = this.edits
+      .filter((edit) => edit.sampleCount > 0)
+      .map((edit) => ({ ...edit, ...measureEdit(edit, this.earliestTicks, this.timescale) }));
+    const sumField = (key: keyof EditTotals | keyof EditDurations): number =>
+      edits.reduce((total, edit) => total + edit[key], 0);
+    const sampleCount = sumField('sampleCount');
+    const durationSec = sumField('durationSec');
+    const uncutDurationSec = sumField('uncutDurationSec');
     if (durationSec <= 0 || uncutDurationSec <= 0) return null;
     return {
       sampleCount,
       durationSec,
-      maxSampleDurationSec,
+      maxSampleDurationSec: Math.max(...edits.map((edit) => edit.maxSampleDurationSec)),
       samplesPerSec: sampleCount / uncutDurationSec,
-      bitsPerSec: Math.round((byteCount * 8) / uncutDurationSec),
+      bitsPerSec: Math.round((sumField('byteCount') * 8) / uncutDurationSec),
     };
   }
 }

@@ -52,8 +52,10 @@ function measureTrack(scan: SegmentScan, entry: EbmlElement[], index: number): W
   const intervalCount = totals.frameCount - 1;
   const scannedTicks = totals.lastTicks - totals.firstTicks;
   const nominalFrameTicks = (findInteger(entry, ELEMENT_ID.defaultDuration) ?? 0) / tickNanoseconds;
-  // Timestamps are rounded to a tick, so the nominal duration is more exact where it fits them.
-  const isNominalRate = Math.abs(intervalCount * nominalFrameTicks - scannedTicks) <= 1;
+  // The nominal duration is exact where it fits: timestamps are rounded, and a skip splits a frame.
+  const toleranceTicks = scan.skippedTicks > 0 ? 2 * nominalFrameTicks : 1;
+  const isNominalRate =
+    Math.abs(intervalCount * nominalFrameTicks - scannedTicks) <= toleranceTicks;
   const frameTicks = isNominalRate ? nominalFrameTicks : scannedTicks / intervalCount;
   if (!Number.isFinite(frameTicks) || frameTicks <= 0) return null;
 
