@@ -35,8 +35,15 @@ async function generateSamples(directory: string, tools: MediaTools): Promise<vo
   const stagingDirectory = await mkdtemp(`${directory}-partial-`);
   const generatedAt = new Date().toUTCString();
   const samples = listSamples(stagingDirectory, Date.parse(generatedAt), tools);
-  await pLimit(availableParallelism() + 1).map(samples, (sample) =>
-    SAMPLE_WRITERS[sample.format].writeFile(sample),
+  // Photos mostly occupy this thread and videos mostly FFmpeg, so two queues keep both busy.
+  const photoQueue = pLimit(2);
+  const videoQueue = pLimit(availableParallelism());
+  await Promise.all(
+    samples.map((sample) => {
+      const writer = SAMPLE_WRITERS[sample.format];
+      const enqueue = writer.extension === 'MOV' ? videoQueue : photoQueue;
+      return enqueue(() => writer.writeFile(sample));
+    }),
   );
   await writeFile(path.join(stagingDirectory, TIMESTAMP_FILE_NAME), generatedAt);
   try {

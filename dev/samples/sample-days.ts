@@ -1,9 +1,11 @@
 import type { SampleDay } from './sample-types';
 
 const PORTRAIT_VIDEO = { width: 720, height: 1280 };
-const PORTRAIT_PHOTO = { width: 1536, height: 2048 };
+const PORTRAIT_PHOTO = { width: 1200, height: 1600 };
 const TWELVE_MEGAPIXELS = { width: 4032, height: 3024 };
-const PANORAMA = { width: 5400, height: 1200 };
+const PANORAMA = { width: 4800, height: 1000 };
+/** Pare never encodes these clips, so they can be quick to generate. */
+const SKIPPED_CLIP = { size: { width: 640, height: 360 }, durationSec: 3 };
 
 /** Newest first. */
 export const SAMPLE_DAYS: SampleDay[] = [
@@ -16,7 +18,7 @@ export const SAMPLE_DAYS: SampleDay[] = [
       { format: 'jpeg', landscape: ['forest', 'dawn', 15], size: TWELVE_MEGAPIXELS },
       { format: 'live-photo', landscape: ['peaks', 'sunset', 4] },
       { format: 'heic', landscape: ['hills', 'noon', 9] },
-      { format: 'hevc', landscape: ['lake', 'sunset', 25] },
+      { format: 'hevc', landscape: ['lake', 'sunset', 25], framesPerSec: 24 },
       { format: 'raw', landscape: ['forest', 'golden', 17] },
     ],
   },
@@ -25,9 +27,9 @@ export const SAMPLE_DAYS: SampleDay[] = [
     location: { latitude: 39.1218, longitude: 9.5251, altitudeMeters: 3 },
     albumTitles: ['Seaside'],
     samples: [
-      { format: 'hlg-video', landscape: ['coast', 'sunset', 32] },
+      { format: 'hlg-video', landscape: ['coast', 'sunset', 32], durationSec: 4, framesPerSec: 24 },
       { format: 'jpeg', landscape: ['coast', 'noon', 30], isFavorite: true },
-      { format: 'h264', landscape: ['coast', 'dawn', 29], isSlowMotion: true },
+      { format: 'h264', landscape: ['coast', 'dawn', 29], ...SKIPPED_CLIP, isSlowMotion: true },
       { format: 'h264', landscape: ['dunes', 'noon', 37], isCloudOnly: true },
       { format: 'gain-map-jpeg', landscape: ['coast', 'night', 34] },
       { format: 'screenshot', landscape: ['coast', 'golden', 31] },
@@ -52,7 +54,7 @@ export const SAMPLE_DAYS: SampleDay[] = [
       { format: 'heic', landscape: ['dunes', 'golden', 38], isFavorite: true },
       { format: 'jpeg', landscape: ['dunes', 'night', 41], size: PORTRAIT_PHOTO },
       { format: 'jpeg', landscape: ['peaks', 'noon', 2], isCloudOnly: true },
-      { format: 'hlg-heic', landscape: ['hills', 'dusk', 12] },
+      { format: 'hlg-photo', landscape: ['hills', 'dusk', 12] },
       { format: 'jpeg', landscape: ['dunes', 'dawn', 36] },
     ],
   },
@@ -63,7 +65,7 @@ export const SAMPLE_DAYS: SampleDay[] = [
     samples: [
       { format: 'jpeg', landscape: ['lake', 'aurora', 28], isFavorite: true },
       { format: 'h264', landscape: ['forest', 'noon', 16], size: PORTRAIT_VIDEO },
-      { format: 'spatial-video', landscape: ['peaks', 'dusk', 5], durationSec: 2 },
+      { format: 'spatial-video', landscape: ['peaks', 'dusk', 5], ...SKIPPED_CLIP },
       { format: 'jpeg', landscape: ['lake', 'golden', 24] },
       { format: 'jpeg', landscape: ['peaks', 'night', 6] },
       { format: 'jpeg', landscape: ['coast', 'aurora', 35] },
@@ -75,9 +77,9 @@ export const SAMPLE_DAYS: SampleDay[] = [
     albumTitles: ['Seaside'],
     samples: [
       { format: 'jpeg', landscape: ['city', 'dawn', 43] },
-      { format: 'h264', landscape: ['coast', 'noon', 51], durationSec: 10, isCloudOnly: true },
+      { format: 'jpeg', landscape: ['coast', 'noon', 51], isCloudOnly: true },
       { format: 'jpeg', landscape: ['hills', 'sunset', 11] },
-      { format: 'live-photo', landscape: ['coast', 'dusk', 33] },
+      { format: 'jpeg', landscape: ['coast', 'dusk', 33] },
       { format: 'jpeg', landscape: ['city', 'golden', 45], size: PORTRAIT_PHOTO },
       { format: 'jpeg', landscape: ['city', 'night', 48] },
     ],

@@ -11,7 +11,7 @@ export type SampleFormat =
   | 'gain-map-jpeg'
   | 'live-photo'
   | 'heic'
-  | 'hlg-heic'
+  | 'hlg-photo'
   | 'raw'
   | 'screenshot'
   | 'sticker';

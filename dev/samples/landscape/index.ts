@@ -14,10 +14,12 @@ export type Landscape = [
 ];
 
 /** Painting takes most of the time, so a larger picture is painted small and then enlarged. */
-const PAINTED_PIXEL_BUDGET = 800_000;
-const MIN_PAINT_SCALE = 0.45;
+const PAINTED_PIXEL_BUDGET = 600_000;
+const MIN_PAINT_SCALE = 0.4;
 /** Peak to peak, in 8-bit levels. */
-const SENSOR_GRAIN = 7;
+const SENSOR_GRAIN = 9;
+/** In samples. A prime number of pixels, so that no two rows share their grain. */
+const GRAIN_PERIOD = 3 * 100_003;
 
 let noiseTextures: NoiseTextures | undefined;
 
@@ -41,11 +43,13 @@ export async function drawLandscape(
 
 function addGrain(pixels: Uint8ClampedArray): void {
   const random = createRandomGenerator(pixels.length);
-  for (let offset = 0; offset < pixels.length; offset += 3) {
-    const grain = Math.round((random() - 0.5) * SENSOR_GRAIN);
-    pixels[offset] += grain;
-    pixels[offset + 1] += grain;
-    pixels[offset + 2] += grain;
+  const grain = new Int8Array(GRAIN_PERIOD);
+  for (let offset = 0; offset < GRAIN_PERIOD; offset += 3) {
+    grain.fill(Math.round((random() - 0.5) * SENSOR_GRAIN), offset, offset + 3);
+  }
+  for (let start = 0; start < pixels.length; start += GRAIN_PERIOD) {
+    const block = pixels.subarray(start, start + GRAIN_PERIOD);
+    for (let offset = 0; offset < block.length; offset++) block[offset] += grain[offset];
   }
 }
 

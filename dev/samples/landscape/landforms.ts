@@ -29,16 +29,14 @@ export function createMountains(scene: Scene, options: MountainOptions): Terrain
       const variation = sampleNoise(fractal, worldX * 0.9, worldZ * 0.9 + altitude);
       const relativeAltitude = altitude / snowAltitude + (variation - 0.5) * 0.5;
       const vegetation = smoothstep(0.75, 0.5, relativeAltitude) * smoothstep(0.4, 0.6, flatness);
+      const speckle = random();
+      const meadow = smoothstep(0.5, 0.8, variation + speckle * 0.3);
       canvas.blendPixel(x, y, ROCK_COLORS[0], 1);
-      canvas.blendPixel(x, y, ROCK_COLORS[1], variation);
+      canvas.blendPixel(x, y, ROCK_COLORS[1], variation * (0.5 + speckle));
       canvas.blendPixel(x, y, VEGETATION_COLORS[0], vegetation);
-      canvas.blendPixel(x, y, VEGETATION_COLORS[1], vegetation * smoothstep(0.3, 0.7, variation));
-      canvas.blendPixel(
-        x,
-        y,
-        SNOW_COLOR,
-        smoothstep(1.85, 1.97, Math.min(relativeAltitude, 1.25) + flatness * 1.3),
-      );
+      canvas.blendPixel(x, y, VEGETATION_COLORS[1], vegetation * meadow);
+      const snow = smoothstep(0.8, 1, relativeAltitude) * smoothstep(0.45, 0.6, flatness);
+      canvas.blendPixel(x, y, SNOW_COLOR, snow);
     },
   };
 }

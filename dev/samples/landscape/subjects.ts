@@ -66,11 +66,11 @@ function paintLake(scene: Scene): void {
     hazeDensity: 0.04,
     mistAltitude: 0.12,
     snowAltitude: 0.95,
-    getRelief: (worldX, worldZ) => 1.9 * smoothstep(3, 7, worldZ + Math.abs(worldX) * 0.7),
+    getRelief: (worldX, worldZ) => 1.9 * smoothstep(3, 7, worldZ + worldX * worldX * 0.4),
   });
   paintTerrain(scene, mountains);
   for (const haze of [0.2, 0.05]) {
-    const treeHeight = scene.focalLength * 0.032;
+    const treeHeight = scene.focalLength * 0.045;
     const getBaseY = (x: number): number =>
       scene.horizonY + treeHeight * smoothstep(0.5, -0.2, Math.abs(x / scene.canvas.width - 0.5));
     paintTreeRow(scene, { treeHeight, haze, larchFraction: 0.15, getBaseY });

@@ -1,7 +1,7 @@
 import type { PixelSize } from '@pare/contracts';
 import type { Sample, SampleFormat } from '../sample-types';
 import { writeLivePhoto } from './live-photo';
-import { writeHeic, writeJpeg, writeRaw } from './photo';
+import { writeHeic, writeHlgPhoto, writeJpeg, writeRaw } from './photo';
 import { writeScreenshot, writeSticker } from './png';
 import { writeSpatialVideo, writeVideo } from './video';
 
@@ -19,13 +19,7 @@ const VIDEO = {
   writeFile: writeVideo,
 };
 const HEVC_VIDEO: SampleWriter = { ...VIDEO, requiredCapability: 'canEncodeHevc' };
-const JPEG = { extension: 'JPG', defaultSize: { width: 2048, height: 1536 }, writeFile: writeJpeg };
-const HEIC: SampleWriter = {
-  extension: 'HEIC',
-  defaultSize: { width: 1600, height: 1200 },
-  requiredCapability: 'canEncodeHeic',
-  writeFile: writeHeic,
-};
+const JPEG = { extension: 'JPG', defaultSize: { width: 1600, height: 1200 }, writeFile: writeJpeg };
 
 export const SAMPLE_WRITERS: Record<SampleFormat, SampleWriter> = {
   h264: VIDEO,
@@ -35,9 +29,9 @@ export const SAMPLE_WRITERS: Record<SampleFormat, SampleWriter> = {
   jpeg: JPEG,
   'gain-map-jpeg': JPEG,
   'live-photo': { ...JPEG, writeFile: writeLivePhoto },
-  heic: HEIC,
-  'hlg-heic': HEIC,
-  raw: { extension: 'DNG', defaultSize: JPEG.defaultSize, writeFile: writeRaw },
+  heic: { ...JPEG, extension: 'HEIC', requiredCapability: 'canEncodeHeic', writeFile: writeHeic },
+  'hlg-photo': { ...JPEG, extension: 'AVIF', writeFile: writeHlgPhoto },
+  raw: { ...JPEG, extension: 'DNG', writeFile: writeRaw },
   screenshot: {
     extension: 'PNG',
     defaultSize: { width: 780, height: 1688 },

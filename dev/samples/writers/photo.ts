@@ -4,12 +4,9 @@ import { runProgram } from '../../services/tools/run-program';
 import { drawLandscape } from '../landscape';
 import type { Sample } from '../sample-types';
 
-const JPEG_OPTIONS = { quality: 96, optimiseCoding: false };
-const HLG_TAG_ARGUMENTS = [
-  '--colour_primaries=9',
-  '--transfer_characteristic=18',
-  '--matrix_coefficients=9',
-];
+const JPEG_OPTIONS = { quality: 98, optimiseCoding: false };
+/** The body of a `colr` box: BT.2020 primaries, HLG, the BT.601 matrix and full range. */
+const HLG_COLOR_TAGS = [...Buffer.from('nclx'), 0, 9, 0, 18, 0, 6, 0x80];
 const TIFF_FIELD_BYTES = 12;
 /** DNGVersion 1.4, little-endian. */
 const DNG_VERSION_FIELD = [0x12, 0xc6, 1, 0, 4, 0, 0, 0, 1, 4, 0, 0];
@@ -21,19 +18,20 @@ export async function writeJpeg(sample: Sample): Promise<void> {
   await photo.jpeg(JPEG_OPTIONS).toFile(sample.filePath);
 }
 
-/** An `hlg-heic` sample is only tagged as HDR: its pixels are those of an SDR picture. */
 export async function writeHeic(sample: Sample): Promise<void> {
   const jpegPath = `${sample.filePath}.jpg`;
   await writeJpeg({ ...sample, filePath: jpegPath });
-  await runProgram(
-    'heif-enc',
-    [
-      ['--quality', '75', '-p', 'preset=ultrafast'],
-      sample.format === 'hlg-heic' ? HLG_TAG_ARGUMENTS : [],
-      ['--output', sample.filePath, jpegPath],
-    ].flat(),
-  );
+  const qualityArguments = ['--quality', '70', '-p', 'preset=ultrafast'];
+  await runProgram('heif-enc', [...qualityArguments, '--output', sample.filePath, jpegPath]);
   await rm(jpegPath);
+}
+
+/** An AVIF that is only marked as HDR. sharp writes no colour tags, so they replace a profile. */
+export async function writeHlgPhoto(sample: Sample): Promise<void> {
+  const photo = (await drawPhoto(sample)).withIccProfile('srgb');
+  const avif = await photo.avif({ effort: 0, chromaSubsampling: '4:2:0' }).toBuffer();
+  avif.set(HLG_COLOR_TAGS, avif.indexOf('colr') + 'colr'.length);
+  await writeFile(sample.filePath, avif);
 }
 
 /** A TIFF that is only marked as DNG. The marker replaces SampleFormat, the optional last field. */

@@ -20,7 +20,9 @@ const HLG_FILTER = [
   'lutyuv=y=16+(val-16)*0.75:u=128+(val-128)*0.75:v=128+(val-128)*0.75',
   buildColorTagFilter({ primaries: 9, transfer: 18, matrix: 9, isFullRange: false }),
 ].join(',');
-const HEVC_ARGUMENTS = ['-c:v', 'libx265', '-tag:v', 'hvc1', '-x265-params', 'log-level=error'];
+const H264_ARGUMENTS = ['-c:v', 'libx264', '-b:v', '8M'];
+const X265_PARAMETERS = 'qp=12:bframes=0:rc-lookahead=0:no-deblock=1:pools=1:log-level=error';
+const HEVC_ARGUMENTS = ['-c:v', 'libx265', '-tag:v', 'hvc1', '-x265-params', X265_PARAMETERS];
 /** A `vexu` box whose `eyes` and `stri` boxes declare a left and a right view. */
 const STEREO_VIEW_BOX = Buffer.from(
   '0000001d7665787500000015657965730000000d737472690000000003',
@@ -45,18 +47,19 @@ export async function writeVideo(sample: Sample): Promise<void> {
     isHdr ? HLG_FILTER : SDR_FILTER,
     `loop=-1:size=1,setpts=N/${framesPerSec}/TB`,
     `crop=${size.width}:${size.height}:${cropOrigin}:exact=1`,
-    'noise=c0s=4:c0f=t',
+    // Grain that changes with each frame would double x265's time.
+    format === 'h264' ? 'noise=c0s=4:c0f=t' : 'null',
   ];
   const [, , seed] = landscape;
   const windSource = `anoisesrc=color=brown:amplitude=0.25:seed=${seed},tremolo=f=0.2:d=0.7`;
   await runProgram(
     'ffmpeg',
     [
-      ['-loglevel', 'error', '-f', 'image2', '-pattern_type', 'none'],
+      ['-loglevel', 'error', '-filter_threads', '1', '-f', 'image2', '-pattern_type', 'none'],
       ['-framerate', `${framesPerSec}`, '-i', backdropPath, '-f', 'lavfi', '-i', windSource],
       ['-t', `${durationSec}`, '-vf', videoFilters.join(','), '-r', `${framesPerSec}`],
-      format === 'h264' ? ['-c:v', 'libx264'] : HEVC_ARGUMENTS,
-      ['-preset', 'ultrafast', '-b:v', '10M', '-g', `${framesPerSec}`],
+      format === 'h264' ? H264_ARGUMENTS : HEVC_ARGUMENTS,
+      ['-preset', 'ultrafast', '-threads', '1', '-g', `${framesPerSec / 2}`],
       ['-pix_fmt', isHdr ? 'yuv420p10le' : 'yuv420p'],
       ['-c:a', 'aac', '-aac_coder', 'fast', '-ac', '2', '-b:a', '192k'],
       [...buildMetadataArguments(sample), '-f', 'mov', sample.filePath],
