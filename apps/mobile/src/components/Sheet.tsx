@@ -1,10 +1,10 @@
 import { radius, sizes, spacing } from '@pare/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, useTheme } from '../theme/theme';
+import { createThemedStyles } from '../theme/theme';
 import { ButtonRow } from './AppButton';
 import { AppText } from './AppText';
 
@@ -28,7 +28,6 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The library reads a duration of 0 as "use the default".
   const durationMs = useReducedMotion() ? 1 : 240;
@@ -37,14 +36,15 @@ export function Sheet({
       aria-label={title}
       avoidKeyboard
       isVisible={isVisible}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.backdrop}
       backdropOpacity={0.55}
       style={styles.modal}
     >
@@ -78,6 +78,7 @@ export function SheetRows({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
