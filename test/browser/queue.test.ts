@@ -16,10 +16,10 @@ describe('the Queue screen', () => {
     await launchApp();
 
     await app.compressAndSave(['Cloud']);
-    await app.getControl('button', /^Cloud Retry.*Needs internet to download original/).waitFor();
+    await app.getControl('button', /^Cloud .*Needs internet to download original Retry/).waitFor();
     await sandbox.system.updateSettings({ isOnline: true });
     await app.tapButton('Retry failed');
-    await app.getControl('button', /^Cloud Saved/).waitFor();
+    await app.getControl('button', /^Cloud .*Saved/).waitFor();
 
     expect(await listCopyIds(sandbox)).toHaveLength(1);
   });
@@ -53,9 +53,9 @@ describe('the Queue screen', () => {
     await expect.poll(encoder.getRunCount).toBe(1);
 
     await sandbox.system.updateSettings({ isForeground: false });
-    await app.getControl('button', /^Clip Paused/).waitFor();
+    await app.getControl('button', /^Clip .*Paused/).waitFor();
     await sandbox.system.updateSettings({ isForeground: true });
-    await app.getControl('button', /^Clip Paused/).waitFor({ state: 'hidden' });
+    await app.getControl('button', /^Clip .*Paused/).waitFor({ state: 'hidden' });
     await app.waitForText('Compression paused while the app is in the background');
     await app.waitUntilQueueFinished();
 

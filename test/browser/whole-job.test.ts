@@ -19,7 +19,7 @@ describe('a whole job', () => {
     await app.openCompressSettings(['Beach', 'Garden']);
     await app.startQueue('Compare first');
     await app.waitUntilQueueFinished();
-    await app.tapButton(/^Beach Compare/);
+    await app.tapButton(/^Beach .*Compare/);
     await app.tapButton('Save copy');
     await app.getControl('heading', 'Garden').waitFor();
     await app.tapButton('Save copy');

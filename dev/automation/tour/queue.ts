@@ -3,7 +3,7 @@ import type { TourContext } from './tour-context';
 
 export async function tourCompressSettings({ app, items, visitState }: TourContext): Promise<void> {
   await app.openCompressSettings([]);
-  await app.waitForText('Only the originals will keep');
+  await app.waitForText('The copies will not keep');
   await visitState('compress');
   await app.tapButton('Back');
 
@@ -37,6 +37,7 @@ export async function tourQueue({ app, sandbox, items, visitState }: TourContext
   await system.updateSettings({ freeBytes: 64_000 * BYTES_PER_MB, isOnline: false });
   await app.tapButton('Retry failed');
   await app.waitForText(/^Compressing \d/);
+  await visitState('queue-running');
   await system.updateSettings({ isForeground: false });
   await app.waitForText('Compression paused while the app is in the background');
   await visitState('queue-background');

@@ -43,7 +43,12 @@ export function ActionSheet({
       {children}
       <SheetRows>
         {actions.map((action) => (
-          <ListRow key={action.id} {...action} onPress={() => closeSheet(action)} />
+          <ListRow
+            key={action.id}
+            {...action}
+            trailing={false}
+            onPress={() => closeSheet(action)}
+          />
         ))}
       </SheetRows>
     </Sheet>

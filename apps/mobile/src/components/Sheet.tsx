@@ -77,9 +77,10 @@ export function SheetRows({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  modal: { margin: 0, justifyContent: 'flex-end' },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: {
+    alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     maxHeight: '90%',

@@ -54,17 +54,19 @@ export const JobRow = memo(function JobRow({ job, onShowActions }: JobRowProps):
     <View style={styles.row}>
       <Touchable onPress={handlePress} style={styles.content}>
         <Thumbnail uri={job.sourceThumbnailUri} />
-        <View style={styles.texts}>
-          <View style={styles.titleLine}>
-            <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
-              {name}
-            </AppText>
+        <View style={styles.details}>
+          <View style={styles.summary}>
+            <View style={styles.texts}>
+              <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
+                {name}
+              </AppText>
+              <JobSummary job={job} />
+            </View>
             <Pill
               tone={STATE_TONES[job.state]}
               label={t(`job.states.${job.state}`, { percent: formatPercent(progress) })}
             />
           </View>
-          <JobSummary job={job} />
           {(job.state === 'fetching' || job.state === 'encoding') && (
             <View aria-hidden style={styles.progress}>
               <ProgressTrack label={name} progress={progress} height={4} />
@@ -92,13 +94,8 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: 10,
   },
-  texts: { flex: 1, gap: spacing.xxs },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  details: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: spacing.xxs },
   progress: { paddingTop: spacing.xs },
 });
