@@ -35,6 +35,8 @@ export interface AssetDetails {
   bytes: number;
   isCloudOnly: boolean;
   isFavorite: boolean;
+  /** iOS shows this photo in place of a whole burst, whose other frames a deletion may take too. */
+  representsBurst?: boolean;
   flags: AssetFlags;
 }
 
