@@ -47,6 +47,8 @@ export interface AssetRecord {
   isFavorite: boolean;
   /** Never on Android. iOS returns no record at all while its Hidden album is locked. */
   isHidden: boolean;
+  /** Photos shows this asset in place of a whole burst. Never on Android. */
+  representsBurst: boolean;
   capturedAtMs?: number;
   /**
    * The time of the last edit on iOS, the file's modification time on Android. Favouriting, album

@@ -53,7 +53,7 @@ namespace margelo::nitro::paremedia {
     explicit AssetChanges(std::optional<double> capturedAtMs, std::optional<Coordinates> location, bool isFavorite, std::vector<std::string> albumIds): capturedAtMs(capturedAtMs), location(location), isFavorite(isFavorite), albumIds(albumIds) {}
 
   public:
-    friend bool operator==(const AssetChanges& lhs, const AssetChanges& rhs) = default;
+    // AssetChanges is not equatable because these properties are not equatable: albumIds
   };
 
 } // namespace margelo::nitro::paremedia

@@ -59,16 +59,17 @@ namespace margelo::nitro::paremedia {
     bool isCloudOnly     SWIFT_PRIVATE;
     bool isFavorite     SWIFT_PRIVATE;
     bool isHidden     SWIFT_PRIVATE;
+    bool representsBurst     SWIFT_PRIVATE;
     std::optional<double> capturedAtMs     SWIFT_PRIVATE;
     std::optional<double> editedAtMs     SWIFT_PRIVATE;
     std::optional<Coordinates> location     SWIFT_PRIVATE;
 
   public:
     AssetRecord() = default;
-    explicit AssetRecord(std::string assetId, std::string uri, bool isVideo, double width, double height, double rotationDegrees, double durationMs, double subtypeMask, double playbackStyle, std::vector<ResourceRecord> resources, bool isCloudOnly, bool isFavorite, bool isHidden, std::optional<double> capturedAtMs, std::optional<double> editedAtMs, std::optional<Coordinates> location): assetId(assetId), uri(uri), isVideo(isVideo), width(width), height(height), rotationDegrees(rotationDegrees), durationMs(durationMs), subtypeMask(subtypeMask), playbackStyle(playbackStyle), resources(resources), isCloudOnly(isCloudOnly), isFavorite(isFavorite), isHidden(isHidden), capturedAtMs(capturedAtMs), editedAtMs(editedAtMs), location(location) {}
+    explicit AssetRecord(std::string assetId, std::string uri, bool isVideo, double width, double height, double rotationDegrees, double durationMs, double subtypeMask, double playbackStyle, std::vector<ResourceRecord> resources, bool isCloudOnly, bool isFavorite, bool isHidden, bool representsBurst, std::optional<double> capturedAtMs, std::optional<double> editedAtMs, std::optional<Coordinates> location): assetId(assetId), uri(uri), isVideo(isVideo), width(width), height(height), rotationDegrees(rotationDegrees), durationMs(durationMs), subtypeMask(subtypeMask), playbackStyle(playbackStyle), resources(resources), isCloudOnly(isCloudOnly), isFavorite(isFavorite), isHidden(isHidden), representsBurst(representsBurst), capturedAtMs(capturedAtMs), editedAtMs(editedAtMs), location(location) {}
 
   public:
-    friend bool operator==(const AssetRecord& lhs, const AssetRecord& rhs) = default;
+    // AssetRecord is not equatable because these properties are not equatable: resources
   };
 
 } // namespace margelo::nitro::paremedia
@@ -94,6 +95,7 @@ namespace margelo::nitro {
         JSIConverter<bool>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isCloudOnly"))),
         JSIConverter<bool>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isFavorite"))),
         JSIConverter<bool>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isHidden"))),
+        JSIConverter<bool>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "representsBurst"))),
         JSIConverter<std::optional<double>>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "capturedAtMs"))),
         JSIConverter<std::optional<double>>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "editedAtMs"))),
         JSIConverter<std::optional<margelo::nitro::paremedia::Coordinates>>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "location")))
@@ -114,6 +116,7 @@ namespace margelo::nitro {
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "isCloudOnly"), JSIConverter<bool>::toJSI(runtime, arg.isCloudOnly));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "isFavorite"), JSIConverter<bool>::toJSI(runtime, arg.isFavorite));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "isHidden"), JSIConverter<bool>::toJSI(runtime, arg.isHidden));
+      obj.setProperty(runtime, PropNameIDCache::get(runtime, "representsBurst"), JSIConverter<bool>::toJSI(runtime, arg.representsBurst));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "capturedAtMs"), JSIConverter<std::optional<double>>::toJSI(runtime, arg.capturedAtMs));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "editedAtMs"), JSIConverter<std::optional<double>>::toJSI(runtime, arg.editedAtMs));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "location"), JSIConverter<std::optional<margelo::nitro::paremedia::Coordinates>>::toJSI(runtime, arg.location));
@@ -140,6 +143,7 @@ namespace margelo::nitro {
       if (!JSIConverter<bool>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isCloudOnly")))) return false;
       if (!JSIConverter<bool>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isFavorite")))) return false;
       if (!JSIConverter<bool>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isHidden")))) return false;
+      if (!JSIConverter<bool>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "representsBurst")))) return false;
       if (!JSIConverter<std::optional<double>>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "capturedAtMs")))) return false;
       if (!JSIConverter<std::optional<double>>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "editedAtMs")))) return false;
       if (!JSIConverter<std::optional<margelo::nitro::paremedia::Coordinates>>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "location")))) return false;

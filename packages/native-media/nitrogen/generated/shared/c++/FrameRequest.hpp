@@ -56,7 +56,7 @@ namespace margelo::nitro::paremedia {
     explicit FrameRequest(std::string uri, std::optional<std::vector<double>> timesSec, std::vector<Viewport> viewports, PlaneFormat format): uri(uri), timesSec(timesSec), viewports(viewports), format(format) {}
 
   public:
-    friend bool operator==(const FrameRequest& lhs, const FrameRequest& rhs) = default;
+    // FrameRequest is not equatable because these properties are not equatable: timesSec, viewports
   };
 
 } // namespace margelo::nitro::paremedia

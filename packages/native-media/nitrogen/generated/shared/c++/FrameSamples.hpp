@@ -48,7 +48,7 @@ namespace margelo::nitro::paremedia {
     explicit FrameSamples(std::vector<double> timesSec, std::shared_ptr<ArrayBuffer> pixels): timesSec(timesSec), pixels(pixels) {}
 
   public:
-    friend bool operator==(const FrameSamples& lhs, const FrameSamples& rhs) = default;
+    // FrameSamples is not equatable because these properties are not equatable: timesSec
   };
 
 } // namespace margelo::nitro::paremedia

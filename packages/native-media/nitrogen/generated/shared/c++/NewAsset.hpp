@@ -54,7 +54,7 @@ namespace margelo::nitro::paremedia {
     explicit NewAsset(std::string filePath, std::string fileName, bool isVideo, std::optional<std::string> requiredAlbumId, std::string directoryName, AssetChanges changes): filePath(filePath), fileName(fileName), isVideo(isVideo), requiredAlbumId(requiredAlbumId), directoryName(directoryName), changes(changes) {}
 
   public:
-    friend bool operator==(const NewAsset& lhs, const NewAsset& rhs) = default;
+    // NewAsset is not equatable because these properties are not equatable: changes
   };
 
 } // namespace margelo::nitro::paremedia

@@ -48,7 +48,7 @@ namespace margelo::nitro::paremedia {
     explicit PhotoSupport(bool encodesHeic, std::vector<std::string> decoderMimeTypes): encodesHeic(encodesHeic), decoderMimeTypes(decoderMimeTypes) {}
 
   public:
-    friend bool operator==(const PhotoSupport& lhs, const PhotoSupport& rhs) = default;
+    // PhotoSupport is not equatable because these properties are not equatable: decoderMimeTypes
   };
 
 } // namespace margelo::nitro::paremedia

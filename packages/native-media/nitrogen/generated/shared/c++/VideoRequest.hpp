@@ -86,7 +86,7 @@ namespace margelo::nitro::paremedia {
     explicit VideoRequest(std::string sourceUri, std::string outputPath, std::optional<SourceRange> range, double videoTrackIndex, OutputCodec codec, double storedWidth, double storedHeight, double displayWidth, double displayHeight, bool isDownscaled, double videoBitsPerSec, bool prefersConstantBitrate, double framesPerSec, std::optional<double> frameRateLimit, double keyFrameIntervalSec, bool isTenBit, double colorPrimaries, double colorTransfer, double colorMatrix, bool isFullRange, std::optional<double> audioTrackIndex, std::optional<AacSettings> aac, std::vector<QuickTimeEntry> quickTimeEntries, std::optional<double> creationTimeMs, std::optional<Coordinates> location): sourceUri(sourceUri), outputPath(outputPath), range(range), videoTrackIndex(videoTrackIndex), codec(codec), storedWidth(storedWidth), storedHeight(storedHeight), displayWidth(displayWidth), displayHeight(displayHeight), isDownscaled(isDownscaled), videoBitsPerSec(videoBitsPerSec), prefersConstantBitrate(prefersConstantBitrate), framesPerSec(framesPerSec), frameRateLimit(frameRateLimit), keyFrameIntervalSec(keyFrameIntervalSec), isTenBit(isTenBit), colorPrimaries(colorPrimaries), colorTransfer(colorTransfer), colorMatrix(colorMatrix), isFullRange(isFullRange), audioTrackIndex(audioTrackIndex), aac(aac), quickTimeEntries(quickTimeEntries), creationTimeMs(creationTimeMs), location(location) {}
 
   public:
-    friend bool operator==(const VideoRequest& lhs, const VideoRequest& rhs) = default;
+    // VideoRequest is not equatable because these properties are not equatable: quickTimeEntries
   };
 
 } // namespace margelo::nitro::paremedia

@@ -50,7 +50,7 @@ namespace margelo::nitro::paremedia {
     explicit VideoSupport(bool encodesHevc, bool encodesHlg, bool encodesPq, std::vector<std::string> decoderMimeTypes): encodesHevc(encodesHevc), encodesHlg(encodesHlg), encodesPq(encodesPq), decoderMimeTypes(decoderMimeTypes) {}
 
   public:
-    friend bool operator==(const VideoSupport& lhs, const VideoSupport& rhs) = default;
+    // VideoSupport is not equatable because these properties are not equatable: decoderMimeTypes
   };
 
 } // namespace margelo::nitro::paremedia
