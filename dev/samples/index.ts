@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import pLimit from 'p-limit';
 import { findMediaTools, type MediaTools } from '../services/tools/media-tools';
+import { ensureCachedDirectory } from './cached-directory';
 import { SAMPLE_DAYS } from './sample-days';
 import type { Sample, SampleFile } from './sample-types';
 import { SAMPLE_WRITERS } from './writers';
@@ -24,17 +24,16 @@ export async function ensureSampleFiles(cacheDirectory: string): Promise<SampleF
   const cacheInputs = JSON.stringify([SAMPLE_DAYS, SAMPLE_WRITERS, tools]);
   const cacheKey = createHash('sha256').update(cacheInputs).digest('hex').slice(0, 12);
   const directory = path.resolve(cacheDirectory, cacheKey);
-  if (!existsSync(directory)) await generateSamples(directory, tools);
+  await ensureCachedDirectory(directory, (stagingDirectory) =>
+    generateSamples(stagingDirectory, tools),
+  );
   const generatedAt = await readFile(path.join(directory, TIMESTAMP_FILE_NAME), 'utf8');
   return listSamples(directory, Date.parse(generatedAt), tools).map(toSampleFile);
 }
 
-/** `directory` appears in one rename, so it is never seen half-written. */
 async function generateSamples(directory: string, tools: MediaTools): Promise<void> {
-  await mkdir(path.dirname(directory), { recursive: true });
-  const stagingDirectory = await mkdtemp(`${directory}-partial-`);
   const generatedAt = new Date().toUTCString();
-  const samples = listSamples(stagingDirectory, Date.parse(generatedAt), tools);
+  const samples = listSamples(directory, Date.parse(generatedAt), tools);
   // Photos mostly occupy this thread and videos mostly FFmpeg, so two queues keep both busy.
   const photoQueue = pLimit(2);
   const videoQueue = pLimit(availableParallelism());
@@ -45,14 +44,7 @@ async function generateSamples(directory: string, tools: MediaTools): Promise<vo
       return enqueue(() => writer.writeFile(sample));
     }),
   );
-  await writeFile(path.join(stagingDirectory, TIMESTAMP_FILE_NAME), generatedAt);
-  try {
-    await rename(stagingDirectory, directory);
-  } catch (error) {
-    // Another process may have generated the same samples in the meantime.
-    if (!existsSync(directory)) throw error;
-    await rm(stagingDirectory, { recursive: true });
-  }
+  await writeFile(path.join(directory, TIMESTAMP_FILE_NAME), generatedAt);
 }
 
 function listSamples(directory: string, generatedAtMs: number, tools: MediaTools): Sample[] {

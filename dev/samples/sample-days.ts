@@ -77,7 +77,7 @@ export const SAMPLE_DAYS: SampleDay[] = [
     albumTitles: ['Seaside'],
     samples: [
       { format: 'jpeg', landscape: ['city', 'dawn', 43] },
-      { format: 'jpeg', landscape: ['coast', 'noon', 51], isCloudOnly: true },
+      { format: 'jpeg', landscape: ['coast', 'golden', 52], isCloudOnly: true },
       { format: 'jpeg', landscape: ['hills', 'sunset', 11] },
       { format: 'jpeg', landscape: ['coast', 'dusk', 33] },
       { format: 'jpeg', landscape: ['city', 'golden', 45], size: PORTRAIT_PHOTO },

@@ -20,8 +20,9 @@ export async function writeScreenshot(sample: Sample): Promise<void> {
     <g font-family="sans-serif" font-size="18" fill="#fff">
       <text x="36" y="36" font-weight="bold">9:41</text>
       <rect x="332" y="23" width="26" height="13" rx="4" />
-      <text x="195" y="250" font-size="28" text-anchor="middle">Villasimius</text>
-      <text x="205" y="335" font-size="84" text-anchor="middle">24°</text>
+      <rect x="85" y="248" width="220" height="152" rx="20" fill="#12395c" opacity="0.55" />
+      <text x="195" y="290" font-size="28" text-anchor="middle">Villasimius</text>
+      <text x="205" y="375" font-size="84" text-anchor="middle">24°</text>
       <rect x="20" y="550" width="350" height="252" rx="20" fill="#12395c" opacity="0.55" />
       ${rows.join('')}
     </g>`;

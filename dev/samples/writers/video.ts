@@ -14,10 +14,9 @@ const SDR_FILTER = buildColorTagFilter({
   matrix: 1,
   isFullRange: false,
 });
-/** HLG follows SDR's curve up to diffuse white, which it puts at 75% of the signal range. */
+/** HLG's curve is compatible with SDR's, so only the primaries need converting. */
 const HLG_FILTER = [
   'colorspace=iall=bt709:all=bt2020:format=yuv420p',
-  'lutyuv=y=16+(val-16)*0.75:u=128+(val-128)*0.75:v=128+(val-128)*0.75',
   buildColorTagFilter({ primaries: 9, transfer: 18, matrix: 9, isFullRange: false }),
 ].join(',');
 const H264_ARGUMENTS = ['-c:v', 'libx264', '-b:v', '8M'];
