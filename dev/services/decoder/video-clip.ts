@@ -38,6 +38,7 @@ function roundUpToEven(length: number): number {
 
 function buildClipArguments(video: VideoFile, range: TimeRange, outputPath: string): string[] {
   const { width, height } = video.info.displaySize;
+  const durationSec = Math.min(range.durationSec, video.info.durationSec - range.startSec);
   const filters = [
     `trim=end=${formatSeconds(range.durationSec)}`,
     ...FRAME_TIME_FILTERS,
@@ -54,7 +55,7 @@ function buildClipArguments(video: VideoFile, range: TimeRange, outputPath: stri
     buildInputArguments(video, inputOptions),
     ['-vf', filters.join(',')],
     CODEC_ARGUMENTS,
-    buildTimingArguments(Math.min(range.durationSec, video.info.durationSec - range.startSec)),
+    buildTimingArguments(durationSec, video.info.framesPerSec),
     buildClipAudioArguments(video.info),
     [
       '-map_metadata',

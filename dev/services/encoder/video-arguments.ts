@@ -100,7 +100,7 @@ export function buildVideoArguments(
     buildInputArguments({ filePath: sourcePath, info: plan.source }, inputOptions),
     ['-vf', buildFilters(plan).join(',')],
     buildCodecArguments(plan),
-    buildTimingArguments(getOutputDurationSec(plan)),
+    buildTimingArguments(getOutputDurationSec(plan), plan.framesPerSec),
     buildAudioArguments(plan.audio),
     buildMetadataArguments(plan.metadata),
     ['-f', plan.container, path.resolve(outputPath)],

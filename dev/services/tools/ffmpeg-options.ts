@@ -46,10 +46,12 @@ export function buildInputArguments({ filePath, info }: VideoFile, options: stri
 }
 
 /** Writes each frame at its own timestamp, and presents the last one until `durationSec`. */
-export function buildTimingArguments(durationSec: number): string[] {
+export function buildTimingArguments(durationSec: number, framesPerSec: number): string[] {
   // FFmpeg 5 loses frame durations in its encoders, so a long last frame would be cut short. The
-  // muxer reads packet durations only to find the track's end, in presentation and decode order.
-  const elapsedTicks = 'max(PTS-STARTPTS\\,DTS-STARTDTS)';
+  // muxer reads packet durations only to find the track's end, so each packet gets the time that
+  // remains. The last packet can be the last frame but one, and its decode time then ends the track.
+  const frameTicks = Math.round(TIME_SCALE / framesPerSec);
+  const elapsedTicks = `clip(DTS-STARTDTS\\,PTS-STARTPTS\\,PTS-STARTPTS+${frameTicks})`;
   const remainingTicks = `${Math.round(durationSec * TIME_SCALE)}-${elapsedTicks}`;
   const duration = `clip(${remainingTicks}\\,1\\,${MAX_PACKET_DURATION_TICKS})`;
   return [
