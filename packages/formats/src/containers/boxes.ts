@@ -18,7 +18,7 @@ const MAX_SIBLING_COUNT = 20_000;
 export const FULL_BOX_PREFIX_BYTES = 4;
 
 /** An ISO base media box. Offsets are relative to the parent's body, or to the file. */
-export interface BoxLocation {
+interface BoxLocation {
   type: string;
   start: number;
   bodyStart: number;

@@ -147,6 +147,11 @@ describe('JPEG depth and stereo', () => {
     expect((await inspectImageBytes(dynamicDepthJpeg)).hasDepth).toBe(false);
   });
 
+  it('reports the other views of a multi-angle set', async () => {
+    const info = await inspectImageBytes(buildMultiPictureJpeg(buildJpeg(), { type: 0x020003 }));
+    expect(info.hasExtraImages).toBe(true);
+  });
+
   it('reports a stereo pair as spatial', async () => {
     const info = await inspectImageBytes(buildMultiPictureJpeg(buildJpeg(), { type: 0x020002 }));
     expect(info.isSpatial).toBe(true);

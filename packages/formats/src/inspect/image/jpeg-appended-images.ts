@@ -12,7 +12,12 @@ const MPF_SIGNATURE = 'MPF\0';
 const MPF_ENTRY_TAG = 0xb002;
 const MPF_ENTRY_BYTES = 16;
 const MPF_TYPE_MASK = 0xffffff;
-const MPF_STEREO_TYPE = 0x020002;
+/** By the primary image's type: panorama parts, a stereo pair and a multi-angle set. */
+const MULTI_FRAME_ROLES: Record<number, AppendedImage['role'] | undefined> = {
+  0x020001: 'extra-view',
+  0x020002: 'stereo-view',
+  0x020003: 'extra-view',
+};
 const MAX_MPF_ENTRY_COUNT = 16;
 const ISO_GAIN_MAP_SIGNATURE = 'urn:iso:std:iso:ts:21496';
 /** Adobe's `hdrgm` namespace, and Apple's namespace and auxiliary image type. */
@@ -23,8 +28,8 @@ interface MpfEntry extends ByteRange {
   type: number;
 }
 
-export interface AppendedImage {
-  role: 'gain-map' | 'depth' | 'stereo-view' | 'other';
+interface AppendedImage {
+  role: 'gain-map' | 'depth' | 'stereo-view' | 'extra-view' | 'other';
   scanOffset: number;
 }
 
@@ -88,7 +93,7 @@ export async function findAppendedImages(
   const offsets = candidates
     .map(({ offset }) => offset)
     .filter((offset) => offset > primary.scanOffset);
-  const defaultRole = primaryEntry?.type === MPF_STEREO_TYPE ? 'stereo-view' : 'other';
+  const defaultRole = MULTI_FRAME_ROLES[primaryEntry?.type] ?? 'other';
   const images: AppendedImage[] = [];
   for (const offset of new Set(offsets)) {
     const image = await readAppendedImage(source, offset, defaultRole);

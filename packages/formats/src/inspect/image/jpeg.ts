@@ -18,12 +18,7 @@ import {
   readJpegXmp,
   readSegmentPayloads,
 } from './jpeg-header';
-import {
-  type ByteRange,
-  findDeclaredVideo,
-  findUndeclaredVideo,
-  isVideoAnnounced,
-} from './motion-photo';
+import { findDeclaredVideo, findUndeclaredVideo, isVideoAnnounced } from './motion-photo';
 import { exceedsPixelLimit, type ParsedImage } from './parsed-image';
 
 const END_OF_IMAGE = '\xff\xd9';
@@ -90,6 +85,7 @@ async function readAppendedContent(
   return {
     isSpatial,
     hasGainMap: roles.includes('gain-map'),
+    hasExtraImages: roles.includes('extra-view'),
     hasDepth:
       roles.includes('depth') ||
       hasSamsungBlock(samsungBlocks, SAMSUNG_BLOCK_TYPE.depthMap) ||

@@ -10,7 +10,7 @@ export interface EbmlElement {
   body: Uint8Array;
 }
 
-export interface ElementHeader {
+interface ElementHeader {
   id: number;
   /** `null` where a live recorder did not know it. */
   size: number | null;

@@ -79,7 +79,7 @@ export function buildKeyedMetadata(values: Record<string, string | number>) {
   );
 }
 
-function buildMatrix([a, b, c, d] = [1, 0, 0, 1]) {
+function buildMatrix([a, b, c, d]: number[] = [1, 0, 0, 1]) {
   return toInt32(...[a, b, 0, c, d, 0, 0, 0, 0x4000].map((term) => term * 0x10000));
 }
 
