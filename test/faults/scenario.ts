@@ -4,7 +4,7 @@ import { CLIP, PHOTO, TestApp } from '../in-memory/test-app';
 import { type AssetOptions, createMemorySystem } from '../stand-ins';
 import { INVARIANTS, type Violation } from './oracle';
 
-const SMALL_PICTURE = { width: 32, height: 24 };
+const TINY_MEDIA = { width: 32, height: 24, durationSec: 1, framesPerSec: 10 };
 const LOCATION = { latitude: -33.86, longitude: -70.65, altitudeMeters: null };
 
 const FIVE_ITEMS: AssetOptions[] = [
@@ -17,7 +17,7 @@ const FIVE_ITEMS: AssetOptions[] = [
 
 export function createFiveItemApp(movesSavedFile: boolean) {
   const system = createMemorySystem({ movesSavedFile });
-  const assetIds = FIVE_ITEMS.map((item) => system.library.addAsset({ ...item, ...SMALL_PICTURE }));
+  const assetIds = FIVE_ITEMS.map((item) => system.library.addAsset({ ...item, ...TINY_MEDIA }));
   return { app: new TestApp(system), assetIds };
 }
 

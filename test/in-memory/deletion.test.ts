@@ -23,6 +23,19 @@ describe('the check at the moment of deletion', () => {
     expect(library.deletionPrompts).toEqual([]);
   });
 
+  test('is repeated when the user left the app during it', async () => {
+    const { app, system, library, jobId, copyId } = await launchAppWithCopy();
+    system.interceptOnce('library.lookUpAssets', async (_call, proceed) => {
+      const staleLookups = await proceed();
+      system.device.setForeground(false);
+      library.trashAsset(copyId);
+      system.device.setForeground(true);
+      return staleLookups;
+    });
+
+    expect(await app.deleteOriginals(jobId)).toMatchObject([{ blocker: 'copy-missing' }]);
+  });
+
   test('passes assets that were offloaded to the cloud', async () => {
     const { app, library, jobId, originalId, copyId } = await launchAppWithCopy();
     library.offloadAsset(originalId);

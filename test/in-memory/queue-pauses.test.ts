@@ -175,9 +175,9 @@ describe('free space', () => {
     expect((await app.runJob(library.addAsset(CLIP))).state).toBe('saved');
   });
 
-  test('a full disk that the system did not report fails one job, not all', async () => {
+  test.each([null, 5000 * MB])('a full disk reported as %s fails one job only', async (answer) => {
     const { app, system, library } = await launchApp({ freeBytes: 1 * MB });
-    system.intercept('device.getFreeBytes', () => null);
+    system.intercept('device.getFreeBytes', () => answer);
 
     const queueId = await app.runQueue(library.addAssets(3, CLIP));
 

@@ -21,6 +21,23 @@ describe('the review', () => {
     expect(items[1]).toBe(olderItem);
   });
 
+  test('does not undo what the user has done to a copy', async () => {
+    const { app, library, copyId } = await launchAppWithCopy({ ...CLIP, isFavorite: true });
+    library.updateAsset(copyId, { isFavorite: false });
+
+    expect((await app.loadReview()).items).toMatchObject([{ blocker: null }]);
+    expect(library.getAsset(copyId).isFavorite).toBe(false);
+  });
+
+  test('carries the albums that limited access had hidden', async () => {
+    const asset = { ...CLIP, albumTitles: ['Chile'] };
+    const { app, library, copyId } = await launchAppWithCopy(asset, { access: 'limited' });
+    library.setAccess('granted');
+
+    expect((await app.loadReview()).items).toMatchObject([{ entry: { losses: [] } }]);
+    expect(library.findAlbum('Chile')?.assetIds).toContain(copyId);
+  });
+
   test('counts an original with two copies once', async () => {
     const { app, library, jobId, originalId } = await launchAppWithCopy();
     const secondJob = await app.runJob(originalId, { compressAgain: true });

@@ -1,8 +1,9 @@
-import type {
-  DeletionBlocker,
-  DeletionOutcome,
-  DeletionRequestItem,
-  Presence,
+import {
+  type DeletionBlocker,
+  type DeletionOutcome,
+  type DeletionRequestItem,
+  PareError,
+  type Presence,
 } from '@pare/contracts';
 
 import { logFailure } from '../diagnostics';
@@ -73,7 +74,7 @@ export class OriginalDeleter {
     const { context, ledger } = this;
     const adjustedFreeBytes = await this.spaceTracker.readAdjustedFreeBytes();
     const knownJobIds = items.map(({ jobId }) => jobId).filter((jobId) => ledger.findRecord(jobId));
-    await this.checkAllPairs(knownJobIds);
+    await this.checkPairsInForeground(knownJobIds);
 
     const blockers = items.map((item) => this.findBlocker(item, neededCopyIds));
     const confirmedAt = new Date(context.now()).toISOString();
@@ -96,6 +97,16 @@ export class OriginalDeleter {
           blocker: blockers[index] ?? 'presence-unknown',
         },
     );
+  }
+
+  /** Checking thousands of pairs takes long enough for the user to visit the gallery meanwhile. */
+  private async checkPairsInForeground(jobIds: string[]): Promise<void> {
+    const status = this.context.system.getStatus();
+    if (!status.isForeground) {
+      throw new PareError('delete-failed', 'The app left the foreground before the prompt');
+    }
+    await this.checkAllPairs(jobIds);
+    if (this.context.system.getStatus() !== status) await this.checkPairsInForeground(jobIds);
   }
 
   private findBlocker(
@@ -129,7 +140,9 @@ export class OriginalDeleter {
 
   private checkAllPairs(jobIds: string[]): Promise<void> {
     const { context, ledger } = this;
-    return forEachBatch(jobIds, PAIRS_PER_LOOKUP, (batch) => checkPairs(context, ledger, batch));
+    return forEachBatch(jobIds, PAIRS_PER_LOOKUP, (batch) =>
+      checkPairs(context, ledger, batch, 'carry'),
+    );
   }
 
   /** Resolves with the outcomes that could be told, by job id. */

@@ -42,6 +42,8 @@ export function createDiagnosticsLog(
   let isEnabled = true;
 
   const loadEntries = memoizeLoad(async () => {
+    // Completes an opt-out that a crash interrupted.
+    if (!isEnabled) await table.removeAll();
     const records = await table.getAll();
     records.sort((first, second) => first.sequenceNumber - second.sequenceNumber);
     nextSequenceNumber = (records.at(-1)?.sequenceNumber ?? -1) + 1;

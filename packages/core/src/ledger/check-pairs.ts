@@ -55,7 +55,7 @@ function evaluatePair(record: LedgerRecord, [original, copy]: AssetLookup[]): Pa
 }
 
 function recordCheck(ledger: Ledger, jobId: string, { status, attributes }: PairCheck): void {
-  const { entry, carriedAttributes } = ledger.getRecord(jobId);
+  const { entry, carriedAttributes, hasUncarriedAttributes } = ledger.getRecord(jobId);
   ledger.setStatus(jobId, status);
 
   const isRestored = isOriginalDeleted(entry) && status.originalPresence === 'present';
@@ -70,20 +70,26 @@ function recordCheck(ledger: Ledger, jobId: string, { status, attributes }: Pair
   if (!attributes) return;
   const allLosses = [...entry.report.losses, ...attributes.losses];
   const losses = LOSSES.filter((loss) => allLosses.includes(loss));
-  const carried = attributes.carried ?? carriedAttributes;
-  if (JSON.stringify([losses, carried]) !== JSON.stringify([entry.losses, carriedAttributes])) {
-    ledger.updateRecord(jobId, { losses }, { carriedAttributes: carried });
+  const changes = {
+    carriedAttributes: attributes.carried ?? carriedAttributes,
+    hasUncarriedAttributes: attributes.update !== null || attributes.losses.length > 0,
+  };
+  const previousValues = [entry.losses, { carriedAttributes, hasUncarriedAttributes }];
+  if (JSON.stringify([losses, changes]) !== JSON.stringify(previousValues)) {
+    ledger.updateRecord(jobId, { losses }, changes);
   }
 }
 
 /**
- * Looks both assets of each pair up, carries changed attributes to the copy, and records the pair's
- * blocker and losses in `ledger`. The caller commits the changes.
+ * Looks both assets of each pair up, and records its blocker and losses in `ledger`, for the caller
+ * to commit. `carry` writes changed attributes to the copy. `review` only repeats an attempt that
+ * fell short, so that looking at the review does not undo what the user has done to a copy.
  */
 export async function checkPairs(
   { services: { library }, log }: EngineContext,
   ledger: Ledger,
   jobIds: readonly string[],
+  mode: 'carry' | 'review',
 ): Promise<void> {
   const assetIds = jobIds.flatMap((jobId) => getAssetIds(ledger.getRecord(jobId).entry));
   const lookups = await library.lookUpAssets(assetIds);
@@ -91,11 +97,14 @@ export async function checkPairs(
   for (const [index, jobId] of jobIds.entries()) {
     const record = ledger.getRecord(jobId);
     let check = evaluatePair(record, lookups.slice(index * 2, index * 2 + 2));
-    if (check.attributes?.update) {
+    const update = check.attributes?.update;
+    if (update && (mode === 'carry' || record.hasUncarriedAttributes)) {
       await library
-        .updateAttributes(record.entry.copy.assetId, check.attributes.update)
+        .updateAttributes(record.entry.copy.assetId, update)
         .catch(logFailure(log, 'attribute-update-failed'));
       check = evaluatePair(record, await library.lookUpAssets(getAssetIds(record.entry)));
+    } else if (update) {
+      check = { status: { ...check.status, blocker: null }, attributes: null };
     }
     recordCheck(ledger, jobId, check);
   }

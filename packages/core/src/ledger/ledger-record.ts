@@ -40,6 +40,8 @@ export interface LedgerRecord {
   /** What the read-back needs. `null` once it has passed or failed. */
   pendingReadBack: { outputDigest: string; preset: Preset } | null;
   carriedAttributes: CarriedAttributes;
+  /** The last attempt to carry the attributes left some out. */
+  hasUncarriedAttributes: boolean;
   spaceBaseline: v.InferOutput<typeof spaceBaselineSchema> | null;
   isDismissed: boolean;
 }
@@ -73,6 +75,7 @@ export const LEDGER_FORMAT: RecordFormat<LedgerRecord> = {
       location: v.nullable(locationSchema),
       isFavorite: v.boolean(),
     }),
+    hasUncarriedAttributes: v.boolean(),
     spaceBaseline: v.nullable(spaceBaselineSchema),
     isDismissed: v.boolean(),
   }),

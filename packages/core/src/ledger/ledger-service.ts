@@ -48,7 +48,7 @@ export function createLedgerService(
     }
     const jobIds = await mapBatches(entries, PAIRS_PER_LOOKUP, selectPairsToCheck);
     await forEachBatch(jobIds, PAIRS_PER_LOOKUP, (batch) =>
-      runExclusive(checkPairs, context, ledger, batch),
+      runExclusive(() => checkPairs(context, ledger, batch, 'review')),
     );
     await spaceTracker.detectFreedSpace();
     hasRefreshed = true;

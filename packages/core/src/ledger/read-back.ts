@@ -79,7 +79,7 @@ export async function readBackCopy(
   if (readBack === 'failed') context.log.recordEvent('read-back-failed');
 
   // The pair's losses must be known before it shows as verified.
-  await checkPairs(context, ledger, [jobId]).catch(logError);
+  await checkPairs(context, ledger, [jobId], 'carry').catch(logError);
   ledger.updateRecord(jobId, { readBack }, { pendingReadBack: null });
   await ledger.commitChanges();
 }

@@ -1,6 +1,7 @@
 import { getErrorCode } from '@pare/contracts';
 
 import type { EngineContext } from '../engine/context';
+import { getShortageOutputRatio } from './free-space';
 import { toErrorFields } from './job-rules';
 import { JobRun, type RunDependencies } from './job-run';
 import { RUNNING_STATES } from './job-transitions';
@@ -23,15 +24,12 @@ export class JobRunner {
   async runJob(model: QueueModel, jobId: string): Promise<void> {
     const { context, dependencies } = this;
     const run = new JobRun(context, dependencies, jobId, model.queue.presetSnapshot);
-    const { signal } = run.controller;
     this.activeRun = run;
     try {
       await run.execute();
       this.interruptionCount = 0;
     } catch (error) {
-      // If lost access or the background caused the error, this pauses the queue and aborts the run.
-      if (!signal.aborted) await context.system.refresh();
-      if (!signal.aborted) this.handleError(model, jobId, error);
+      if (!run.controller.signal.aborted) await this.handleError(model, run, error);
     } finally {
       this.activeRun = null;
       dependencies.progress.endPhase();
@@ -54,22 +52,28 @@ export class JobRunner {
     }
   }
 
-  private handleError(model: QueueModel, jobId: string, error: unknown): void {
+  private async handleError(model: QueueModel, run: JobRun, error: unknown): Promise<void> {
+    const { system, log } = this.context;
     const { registry } = this.dependencies;
+    const { jobId, controller } = run;
+    const freeBytes = await system.readFreeBytes();
+    // If lost access or the background caused the error, this pauses the queue and aborts the run.
+    await system.refresh();
+    if (controller.signal.aborted) return;
+
     const code = getErrorCode(error);
     if (code === 'interrupted') return this.handleInterruption(model);
 
     const { job } = registry.getJobRecord(jobId);
     registry.updateJob(jobId, { state: 'failed', ...toErrorFields(error) });
-    this.context.log.recordEvent('job-failed', {
+    log.recordEvent('job-failed', {
       error: code,
       mediaKind: job.mediaKind,
       sourceBytes: job.sourceBytes,
       mismatches: job.mismatchedProperties.join() || null,
     });
     if (code === 'not-enough-space') {
-      const outputBytes = job.estimatedOutputBytes ?? job.sourceBytes;
-      registry.setShortageOutputRatio(model, outputBytes / Math.max(job.sourceBytes, 1));
+      registry.setShortageOutputRatio(model, getShortageOutputRatio(job, freeBytes));
     }
   }
 

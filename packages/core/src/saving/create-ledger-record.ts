@@ -33,6 +33,7 @@ export function createLedgerRecord(
     },
     pendingReadBack: { outputDigest, preset },
     carriedAttributes: { capturedAtMs: null, location: null, isFavorite: false },
+    hasUncarriedAttributes: false,
     spaceBaseline: null,
     isDismissed: false,
   };
