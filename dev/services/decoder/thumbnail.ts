@@ -1,32 +1,50 @@
-import sharp from 'sharp';
+import { readFile } from 'node:fs/promises';
+import type { MediaInfo } from '@pare/contracts';
+import sharp, { type Sharp } from 'sharp';
 import type { PhotoReader } from './photo-reader';
-import { openStill, type MediaFile } from './still';
+import { openStill } from './still';
 
-const THUMBNAIL_REQUEST = { timeSec: 0, region: null, maxSize: { width: 480, height: 480 } };
+const MAX_SIZE = { width: 480, height: 480 };
 const BACKGROUND_COLOR = '#c9d1db';
 
 /** Writes a JPEG, which is blank for a file that cannot be decoded, as in a phone's gallery. */
 export type ThumbnailWriter = (
   filePath: string,
-  info: MediaFile['info'] | null,
+  info: MediaInfo,
   thumbnailPath: string,
 ) => Promise<void>;
 
-async function writeBlankThumbnail(thumbnailPath: string): Promise<void> {
-  const create = { width: 8, height: 8, channels: 3, background: BACKGROUND_COLOR } as const;
-  await sharp({ create }).jpeg().toFile(thumbnailPath);
+function createBlankImage(): Sharp {
+  return sharp({ create: { width: 8, height: 8, channels: 3, background: BACKGROUND_COLOR } });
 }
 
 export function createThumbnailWriter(photos: PhotoReader): ThumbnailWriter {
-  return async (filePath, info, thumbnailPath) => {
-    if (!info) {
-      return writeBlankThumbnail(thumbnailPath);
+  async function openImage(filePath: string, info: MediaInfo): Promise<Sharp> {
+    switch (info.type) {
+      case 'video':
+      case 'image':
+        return openStill(
+          photos,
+          { filePath, info },
+          { timeSec: 0, region: null, maxSize: MAX_SIZE },
+        );
+      case 'raw':
+        // A RAW format that is based on TIFF begins with a preview.
+        return sharp(await readFile(filePath), { autoOrient: true }).resize({
+          ...MAX_SIZE,
+          fit: 'inside',
+        });
+      case 'unrecognized':
+        return createBlankImage();
     }
+  }
+
+  return async (filePath, info, thumbnailPath) => {
     try {
-      const image = await openStill(photos, { filePath, info }, THUMBNAIL_REQUEST);
+      const image = await openImage(filePath, info);
       await image.flatten({ background: BACKGROUND_COLOR }).jpeg().toFile(thumbnailPath);
     } catch {
-      await writeBlankThumbnail(thumbnailPath);
+      await createBlankImage().jpeg().toFile(thumbnailPath);
     }
   };
 }

@@ -69,7 +69,7 @@ export function createAssetWriter({
       bytes,
     }));
     const media = info.type === 'video' || info.type === 'image' ? info : null;
-    await writeThumbnail?.(filePath, media, getThumbnailPath(paths, id));
+    await writeThumbnail?.(filePath, info, getThumbnailPath(paths, id));
 
     const capturedAt = media?.metadata.capturedAt;
     const nowMs = Date.now();

@@ -23,8 +23,7 @@ async function findHeicDecoder(): Promise<MediaTools['heicDecoder']> {
   return null;
 }
 
-/** Looks on PATH. Rejects with a one-line message if FFmpeg is missing; libheif is optional. */
-export async function findMediaTools(): Promise<MediaTools> {
+async function probeMediaTools(): Promise<MediaTools> {
   const [videoEncoders, heifEncoders, heicDecoder] = await Promise.all([
     readProgramOutput('ffmpeg', '-encoders'),
     readProgramOutput('heif-enc', '--list-encoders'),
@@ -39,4 +38,14 @@ export async function findMediaTools(): Promise<MediaTools> {
     canEncodeHeic: heifEncoders.includes('x265') && heicDecoder !== null,
     heicDecoder,
   };
+}
+
+// Probing starts four processes, and a test file opens many sandboxes.
+const toolsBySearchPath = new Map<string | undefined, Promise<MediaTools>>();
+
+/** Looks on PATH. Rejects with a one-line message if FFmpeg is missing; libheif is optional. */
+export function findMediaTools(): Promise<MediaTools> {
+  const tools = toolsBySearchPath.get(process.env.PATH) ?? probeMediaTools();
+  toolsBySearchPath.set(process.env.PATH, tools);
+  return tools;
 }
