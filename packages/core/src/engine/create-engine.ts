@@ -15,7 +15,7 @@ import { createOpenAsset } from './open-asset';
 import { createSystemMonitor } from './system-monitor';
 import { TaskTracker } from './task-tracker';
 
-export type EngineOptions = Partial<Pick<EngineContext, 'now' | 'createId'>>;
+type EngineOptions = Partial<Pick<EngineContext, 'now' | 'createId'>>;
 
 /** Hermes has no `crypto`, and these ids need only be distinct, not unpredictable. */
 function createRandomId(): string {

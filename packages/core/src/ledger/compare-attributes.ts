@@ -1,5 +1,5 @@
 import type { AssetAttributes, GeoLocation, Loss, WritableAttributes } from '@pare/contracts';
-import { isSameLocation } from '@pare/formats';
+import { createLocation, isSameLocation } from '@pare/formats';
 
 import type { CarriedAttributes } from './ledger-record';
 
@@ -16,7 +16,7 @@ export interface AttributeComparison {
 
 function getKnownLocation(location: AssetAttributes['location']): GeoLocation | null {
   if (location === null || location === 'unknown') return null;
-  return location.latitude === 0 && location.longitude === 0 ? null : location;
+  return createLocation(location.latitude, location.longitude, location.altitudeMeters);
 }
 
 /** The library's date and location win over those of the file, which are the `fallback`. */

@@ -1,5 +1,5 @@
 export { buildExifBlock } from './build-exif-block';
-export { formatIso6709, isSameLocation } from './location';
+export { createLocation, formatIso6709, isSameLocation } from './location';
 export { createMp4DatePatches } from './mp4-date-patches';
 export { replaceJpegExif } from './replace-jpeg-exif';
 export { resolveCaptureMetadata } from './resolve-capture-metadata';
