@@ -1,7 +1,7 @@
 import { PareError, type SampledFrame, type SampleRequest } from '@pare/contracts';
 import type { Sharp } from 'sharp';
 import type { VideoFile } from '../tools/ffmpeg-options';
-import { buildScaleFilter } from './video-color';
+import { buildScaleFilters } from './video-color';
 import { decodeFrames } from './video-frames';
 
 /** ITU-R BT.601, which JPEG uses. */
@@ -65,7 +65,7 @@ export async function sampleVideo(
 ): Promise<SampledFrame[]> {
   const frames = await decodeFrames(video, {
     timesSec: request.timesSec ?? [0],
-    filters: [buildScaleFilter(video.info, request.scaledSize)],
+    filters: buildScaleFilters(video.info, request.scaledSize),
     size: request.scaledSize,
     pixelFormat: request.pixelFormat === 'luma' ? 'gray' : 'rgba',
     convertPixels: (pixels) => cropPlanes(pixels, request),

@@ -4,6 +4,9 @@ import { buildColorTagFilter, getMatrixName } from '../tools/ffmpeg-options';
 
 const BT709: VideoColor = { primaries: 1, transfer: 1, matrix: 1, isFullRange: false };
 
+/** Past about 40 to 1, FFmpeg 5 scales in two internal steps and converts the range in both. */
+const MAX_REDUCTION = 16;
+
 const REFERENCE_WHITE_NITS = 203;
 const PEAK_NITS = 1000;
 
@@ -41,18 +44,29 @@ function getInputMatrixName(info: VideoInfo): string {
   return getMatrixName(planVideoColor(info));
 }
 
+/** The filters that bring `sourceSize` within `MAX_REDUCTION` of `size`. */
+function buildReductionFilters(sourceSize: PixelSize, size: PixelSize): string[] {
+  const width = Math.min(sourceSize.width, size.width * MAX_REDUCTION);
+  const height = Math.min(sourceSize.height, size.height * MAX_REDUCTION);
+  if (width === sourceSize.width && height === sourceSize.height) {
+    return [];
+  }
+  return [...buildReductionFilters(sourceSize, { width, height }), `scale=${width}:${height}`];
+}
+
 /** Scales to `size`, and converts to the full-range pixel format that the next filter takes. */
-export function buildScaleFilter(info: VideoInfo, { width, height }: PixelSize): string {
-  return (
-    `scale=${width}:${height}:flags=bicubic+accurate_rnd+full_chroma_int` +
-    `:in_color_matrix=${getInputMatrixName(info)}:out_range=pc`
-  );
+export function buildScaleFilters(info: VideoInfo, size: PixelSize): string[] {
+  return [
+    ...buildReductionFilters(info.displaySize, size),
+    `scale=${size.width}:${size.height}:flags=bicubic+accurate_rnd+full_chroma_int` +
+      `:in_color_matrix=${getInputMatrixName(info)}:out_range=pc`,
+  ];
 }
 
 /** RGB for an SDR display. */
 export function buildStillFilters(info: VideoInfo, size: PixelSize): string[] {
   const toneMapFilters = info.hdrTransfer ? buildToneMapFilters(info.hdrTransfer) : [];
-  return [buildScaleFilter(info, size), ...toneMapFilters];
+  return [...buildScaleFilters(info, size), ...toneMapFilters];
 }
 
 /** 8-bit BT.709 whatever the source is, so that a browser draws an original and its copy alike. */
