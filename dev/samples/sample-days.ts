@@ -5,7 +5,7 @@ const PORTRAIT_PHOTO = { width: 1200, height: 1600 };
 const TWELVE_MEGAPIXELS = { width: 4032, height: 3024 };
 const PANORAMA = { width: 4800, height: 1000 };
 /** Pare never encodes these clips, so they can be quick to generate. */
-const SKIPPED_CLIP = { size: { width: 640, height: 360 }, durationSec: 3 };
+const SKIPPED_CLIP = { size: { width: 640, height: 360 }, durationSec: 2 };
 
 /** Newest first. */
 export const SAMPLE_DAYS: SampleDay[] = [
@@ -40,7 +40,7 @@ export const SAMPLE_DAYS: SampleDay[] = [
     location: { latitude: 41.8663, longitude: -87.6068, altitudeMeters: 181 },
     albumTitles: [],
     samples: [
-      { format: 'h264', landscape: ['city', 'dusk', 47], framesPerSec: 60 },
+      { format: 'h264', landscape: ['city', 'dusk', 47], durationSec: 5, framesPerSec: 60 },
       { format: 'jpeg', landscape: ['city', 'noon', 44] },
       { format: 'sticker', landscape: ['city', 'sunset', 46] },
     ],
@@ -50,7 +50,7 @@ export const SAMPLE_DAYS: SampleDay[] = [
     location: { latitude: 31.1458, longitude: -3.9678, altitudeMeters: 760 },
     albumTitles: ['Morocco'],
     samples: [
-      { format: 'h264', landscape: ['dunes', 'sunset', 39], durationSec: 20 },
+      { format: 'h264', landscape: ['dunes', 'sunset', 39], durationSec: 20, framesPerSec: 24 },
       { format: 'heic', landscape: ['dunes', 'golden', 38], isFavorite: true },
       { format: 'jpeg', landscape: ['dunes', 'night', 41], size: PORTRAIT_PHOTO },
       { format: 'jpeg', landscape: ['peaks', 'noon', 2], isCloudOnly: true },
@@ -91,7 +91,7 @@ export const SAMPLE_DAYS: SampleDay[] = [
     samples: [
       { format: 'jpeg', landscape: ['lake', 'dawn', 22], size: PANORAMA, isFavorite: true },
       { format: 'jpeg', landscape: ['forest', 'sunset', 18] },
-      { format: 'h264', landscape: ['peaks', 'golden', 3], durationSec: 7 },
+      { format: 'h264', landscape: ['peaks', 'golden', 3], durationSec: 7, framesPerSec: 24 },
       { format: 'jpeg', landscape: ['hills', 'golden', 10] },
       { format: 'jpeg', landscape: ['lake', 'dusk', 26], isCloudOnly: true },
       { format: 'jpeg', landscape: ['peaks', 'dawn', 1] },

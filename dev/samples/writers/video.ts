@@ -5,8 +5,7 @@ import { runProgram } from '../../services/tools/run-program';
 import { drawLandscape } from '../landscape';
 import type { Sample } from '../sample-types';
 
-/** A whole number of pixels a frame at 30 and 60 fps, so that cropping alone pans smoothly. */
-const PAN_PIXELS_PER_SEC = 60;
+const MAX_PAN_PIXELS_PER_SEC = 60;
 const SWAY_PIXELS = 8;
 const SDR_FILTER = buildColorTagFilter({
   primaries: 1,
@@ -20,7 +19,7 @@ const HLG_FILTER = [
   buildColorTagFilter({ primaries: 9, transfer: 18, matrix: 9, isFullRange: false }),
 ].join(',');
 const H264_ARGUMENTS = ['-c:v', 'libx264', '-b:v', '8M'];
-const X265_PARAMETERS = 'qp=12:bframes=0:rc-lookahead=0:no-deblock=1:pools=1:log-level=error';
+const X265_PARAMETERS = 'qp=14:bframes=0:rc-lookahead=0:no-deblock=1:pools=1:log-level=error';
 const HEVC_ARGUMENTS = ['-c:v', 'libx265', '-tag:v', 'hvc1', '-x265-params', X265_PARAMETERS];
 /** A `vexu` box whose `eyes` and `stri` boxes declare a left and a right view. */
 const STEREO_VIEW_BOX = Buffer.from(
@@ -31,16 +30,18 @@ const STEREO_VIEW_BOX = Buffer.from(
 /** A hand-held pan across a landscape, with sensor grain and the sound of wind. */
 export async function writeVideo(sample: Sample): Promise<void> {
   const { format, landscape, size, durationSec = 6, framesPerSec = 30 } = sample;
+  // A whole number, so that cropping alone pans smoothly.
+  const panPixelsPerFrame = Math.floor(MAX_PAN_PIXELS_PER_SEC / framesPerSec);
   const backdropPath = `${sample.filePath}.png`;
   const backdropSize = {
-    width: size.width + durationSec * PAN_PIXELS_PER_SEC,
+    width: size.width + durationSec * framesPerSec * panPixelsPerFrame,
     height: size.height + 2 * SWAY_PIXELS,
   };
   const backdrop = await drawLandscape(landscape, backdropSize);
   await backdrop.png({ compressionLevel: 0 }).toFile(backdropPath);
 
   const isHdr = format === 'hlg-video';
-  const cropOrigin = `n*${PAN_PIXELS_PER_SEC / framesPerSec}:${SWAY_PIXELS}*(1+sin(t*1.3))`;
+  const cropOrigin = `n*${panPixelsPerFrame}:${SWAY_PIXELS}*(1+sin(t*1.3))`;
   const videoFilters = [
     'scale=out_color_matrix=bt709:out_range=tv,format=yuv420p',
     isHdr ? HLG_FILTER : SDR_FILTER,
