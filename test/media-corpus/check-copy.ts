@@ -6,7 +6,7 @@ import { readPhotoTags, readVideoTags } from '../support/read-capture-tags';
 import { measureDifference, readPhoto, readPhotoPixels } from '../support/read-photo';
 import { probeVideo, readAudioSamples } from '../support/read-video';
 import { checkCaptureTags } from './check-inspection';
-import { computeFloorBytes, isDecodable } from './check-outcome';
+import { computeFloorBytes } from './check-outcome';
 import type { ManifestEntry } from './manifest';
 
 const THUMBNAIL_EDGE = 16;
@@ -98,7 +98,7 @@ async function checkPhotoCopy(entry: ManifestEntry, paths: CopyPaths) {
       await readPhotoPixels(copyPath),
     );
     assert.equal(difference, 0, 'The lossless copy has different pixels');
-  } else if (await isDecodable(entry, sourcePath)) {
+  } else {
     await checkOrientation(readPhotoThumbnail, paths);
   }
   checkCaptureTags(entry, await readPhotoTags(copyPath));

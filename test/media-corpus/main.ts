@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { type Engine, getErrorMessage, PareError } from '@pare/contracts';
+import { type Engine, getErrorMessage, type Job, PareError } from '@pare/contracts';
 import { BUILT_IN_PRESETS, createEngine, inspectUri } from '@pare/core';
 
 import { resolveUserPath } from '../../dev/batch/batch-sources';
@@ -12,16 +12,17 @@ import { checkCopy } from './check-copy';
 import { checkInspection } from './check-inspection';
 import { checkOutcome } from './check-outcome';
 import { type ManifestEntry, readManifest } from './manifest';
+import { measureEstimates } from './measure-estimates';
 
 const PRESET = { ...BUILT_IN_PRESETS.balanced, allowSdrCopy: true };
 
-/** Resolves with a summary of the outcome, or rejects with the first thing that is wrong. */
+/** Rejects with the first thing that is wrong. */
 async function checkEntry(
   sandbox: Sandbox,
   engine: Engine,
   directory: string,
   entry: ManifestEntry,
-): Promise<string> {
+): Promise<Job> {
   const sourcePath = path.join(directory, entry.file);
   const pairedVideoPath = entry.pairedVideo ? path.join(directory, entry.pairedVideo) : undefined;
   const assetId = await sandbox.importFile(sourcePath, { pairedVideoPath });
@@ -41,14 +42,20 @@ async function checkEntry(
   assert.ok(original.equals(await readFile(sourcePath)), 'The original has changed');
   await checkOutcome(entry, sourcePath, info, job, PRESET);
   if (job.savedAssetId === null) {
-    return `${job.state}, ${job.skipReason ?? job.error}`;
+    return job;
   }
 
   assert.equal(engine.ledger.getEntry(job.id)?.readBack, 'verified', 'The copy is not verified');
   const copyPath = sandbox.resolvePath(sandbox.getAssetUri(job.savedAssetId));
   await checkCopy(entry, { sourcePath, copyPath }, job, PRESET);
-  const percent = Math.round((job.outputBytes! / job.sourceBytes) * 100);
-  return [`saved at ${percent}%`, ...job.report!.losses].join(', ');
+  return job;
+}
+
+function describeJob({ state, skipReason, error, report, outputBytes, sourceBytes }: Job): string {
+  const details = report
+    ? [`${Math.round((outputBytes! / sourceBytes) * 100)}%`, ...report.losses]
+    : [skipReason ?? error];
+  return [state, ...details].join(', ');
 }
 
 async function checkDirectory(directory: string, nameFilter: string): Promise<boolean> {
@@ -59,14 +66,18 @@ async function checkDirectory(directory: string, nameFilter: string): Promise<bo
     const sandbox = await openSandbox(sandboxDirectory, { hasThumbnails: false });
     await sandbox.system.updateSettings({ access: 'granted' });
     const engine = await createEngine(sandbox.services);
+    const jobs: Job[] = [];
     for (const entry of entries) {
       try {
-        console.log(`ok    ${entry.file}: ${await checkEntry(sandbox, engine, directory, entry)}`);
+        const job = await checkEntry(sandbox, engine, directory, entry);
+        jobs.push(job);
+        console.log(`ok    ${entry.file}: ${describeJob(job)}`);
       } catch (error) {
         failedCount += 1;
         console.log(`FAIL  ${entry.file}: ${getErrorMessage(error)}`);
       }
     }
+    (await measureEstimates(engine, jobs, PRESET)).forEach((line) => console.log(line));
     await engine.dispose();
   } finally {
     await rm(sandboxDirectory, { recursive: true, force: true });

@@ -109,6 +109,12 @@ describe('picture', () => {
     expect(await comparePhotos(originalPath, outputPath)).toBeLessThan(MAX_DIFFERENCE);
   });
 
+  it('lists no change for a lossless PNG that is stored in a smaller colour type', async () => {
+    const image = sharp(await drawPicture().greyscale().png().toBuffer()).toColourspace('rgb16');
+    const { job } = await compressFile(await createPhoto('scan.png', image));
+    expect(job.report!.changed).toEqual([]);
+  });
+
   it('converts CMYK to sRGB and lists the change', async () => {
     const sourcePath = await createPhoto(
       'print.jpg',

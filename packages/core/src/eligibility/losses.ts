@@ -30,7 +30,7 @@ export function getLosses(
   const losses = info?.type === 'video' ? getVideoLosses(info, preset, capabilities) : [];
   if (facts.kind === 'live' || (image && image.embeddedVideoBytes > 0)) losses.push('motion');
   if (image?.hasDepth) losses.push('depth');
-  if (image?.hasExtraImages) losses.push('extra-images');
+  if (image?.hasExtraImages || facts.representsBurst) losses.push('extra-images');
   if (facts.flags.hasGainMap === 'yes' && !canKeepGainMap(preset.photoFormat, capabilities)) {
     losses.push('hdr');
   }

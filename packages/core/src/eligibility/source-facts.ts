@@ -20,6 +20,7 @@ export interface SourceFacts {
   flags: AssetFlags;
   hasTransparency: TriState;
   hasEditHistory: boolean;
+  representsBurst: boolean;
   isLocationHidden: boolean;
   displaySize: PixelSize;
   /** All resources together, which is what a deletion frees. `null` while unknown. */
@@ -96,6 +97,7 @@ function getInspectedFacts(details: AssetDetails, inspection: Inspection): Sourc
     flags: mergeFlags(info, details.flags),
     hasTransparency: isAlphaVideo ? 'yes' : inspection.hasTransparency,
     hasEditHistory: inspection.hasEditHistory,
+    representsBurst: details.representsBurst === true,
     isLocationHidden: false,
     displaySize: 'displaySize' in info ? info.displaySize : { width: 0, height: 0 },
     assetBytes: Math.max(details.bytes, info.bytes),
@@ -130,6 +132,7 @@ export function getItemFacts({ asset, details, inspection }: LibraryItem): Sourc
     flags: details ? details.flags : UNKNOWN_FLAGS,
     hasTransparency: 'unknown',
     hasEditHistory: false,
+    representsBurst: details?.representsBurst === true,
     isLocationHidden: false,
     displaySize: asset,
     assetBytes: details ? bytes : null,

@@ -1,20 +1,39 @@
-import type { Preset } from '@pare/contracts';
+import type { PhotoFormat, Preset } from '@pare/contracts';
 
 import type { SourceFacts } from '../eligibility';
 import { countPixels, isLosslessPng, planPhotoSize } from '../planning';
 
-const LOSSLESS_PNG_SHARE = 0.8;
+// Rounded fits to camera photos and screenshots, encoded with libjpeg and libheif. A phone's own
+// encoders differ, which calibration corrects.
+
+/** Bits per pixel of a JPEG at the reference quality, as a power of those of the source. */
+const LOSSY_SOURCE_CURVE = { scale: 0.55, exponent: 0.75 };
+const PNG_SOURCE_CURVE = { scale: 0.42, exponent: 0.3 };
+
+const REFERENCE_QUALITY = 0.7;
+const LOG_SIZE_PER_QUALITY = 3;
+const FORMAT_FACTORS: Record<PhotoFormat, number> = { jpeg: 1, heic: 0.85 };
+/** Below 1, since a smaller picture has more detail in each pixel. */
+const PIXEL_SHARE_EXPONENT = 0.85;
+const LOSSLESS_PNG_SHARE = 0.75;
 
 /** The size that the preset's quality gives, before any size target. */
 export function estimatePhotoBytes(facts: SourceFacts, preset: Preset): number {
-  if (isLosslessPng(facts.kind, preset)) {
-    return facts.stillBytes * LOSSLESS_PNG_SHARE;
+  const { kind, stillBytes, displaySize } = facts;
+  if (isLosslessPng(kind, preset)) {
+    return stillBytes * LOSSLESS_PNG_SHARE;
   }
-  const pixelShare =
-    countPixels(planPhotoSize(facts.displaySize, preset.maxLongEdge)) /
-      countPixels(facts.displaySize) || 1;
-  const formatShare = preset.photoFormat === 'heic' ? 0.35 : 0.5;
+  const pixelCount = countPixels(displaySize);
+  if (pixelCount <= 0) {
+    return stillBytes;
+  }
+  const curve = kind === 'png' ? PNG_SOURCE_CURVE : LOSSY_SOURCE_CURVE;
+  const bitsPerPixel = curve.scale * ((stillBytes * 8) / pixelCount) ** curve.exponent;
+  const pixelShare = countPixels(planPhotoSize(displaySize, preset.maxLongEdge)) / pixelCount;
   return (
-    facts.stillBytes * formatShare * pixelShare ** 0.9 * Math.exp(3 * (preset.photoQuality - 0.7))
+    ((pixelCount * bitsPerPixel) / 8) *
+    pixelShare ** PIXEL_SHARE_EXPONENT *
+    FORMAT_FACTORS[preset.photoFormat] *
+    Math.exp(LOG_SIZE_PER_QUALITY * (preset.photoQuality - REFERENCE_QUALITY))
   );
 }

@@ -1,4 +1,10 @@
-import type { ImageInfo, LosslessPngPlan, PhotoPlan, PropertyMismatch } from '@pare/contracts';
+import type {
+  ColorProfile,
+  ImageInfo,
+  LosslessPngPlan,
+  PhotoPlan,
+  PropertyMismatch,
+} from '@pare/contracts';
 
 import { countPixels } from '../planning';
 import { collectMismatches, createMetadataChecks, type FactCheck } from './fact-checks';
@@ -41,6 +47,11 @@ function createPhotoChecks(plan: PhotoPlan, output: ImageInfo): FactCheck[] {
   ];
 }
 
+/** A lossless copy may store the same samples in another colour type, such as grey for RGB. */
+function getPngProfile({ colorProfile }: ImageInfo): ColorProfile {
+  return colorProfile === 'gray' ? 'srgb' : colorProfile;
+}
+
 function createPngChecks({ source }: LosslessPngPlan, output: ImageInfo): FactCheck[] {
   return [
     { property: 'format', expected: 'png', actual: output.format },
@@ -54,7 +65,7 @@ function createPngChecks({ source }: LosslessPngPlan, output: ImageInfo): FactCh
       expected: `orientation ${source.orientation}`,
       actual: `orientation ${output.orientation}`,
     },
-    { property: 'color-profile', expected: source.colorProfile, actual: output.colorProfile },
+    { property: 'color-profile', expected: getPngProfile(source), actual: getPngProfile(output) },
   ];
 }
 

@@ -67,7 +67,12 @@ export function describeCopy(work: PlannedWork, output: VideoInfo | ImageInfo): 
       to: formatSize(output.displaySize),
     },
     ...(plan.type === 'video' ? compareVideoStreams(plan) : []),
-    { property: 'color-profile', from: formatColor(source), to: formatColor(output) },
+    // A lossless PNG has the same colours at whatever depth it stores them.
+    {
+      property: 'color-profile',
+      from: formatColor(source),
+      to: formatColor(plan.type === 'png' ? source : output),
+    },
   ];
   const unchanged = comparisons.filter(({ from, to }) => from === to);
   return {

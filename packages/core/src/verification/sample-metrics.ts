@@ -7,6 +7,7 @@ function getEdge(sample: Uint8Array): number {
 }
 
 interface SampleError {
+  /** Per colour channel. Alpha adds to it, so that opaque pictures are not judged more mildly. */
   mean: number;
   /** Of the worst channel in the worst of 64 blocks. It shows a fault in a part of the picture. */
   worstBlock: number;
@@ -15,14 +16,15 @@ interface SampleError {
 export function measureError(first: Uint8Array, second: Uint8Array): SampleError {
   const edge = getEdge(first);
   const blockEdge = Math.ceil(edge / BLOCKS_PER_EDGE);
-  const channelSums = new Uint32Array(BLOCKS_PER_EDGE * BLOCKS_PER_EDGE * 3);
+  const channelSums = new Uint32Array(BLOCKS_PER_EDGE * BLOCKS_PER_EDGE * 4);
   for (let y = 0, offset = 0; y < edge; y += 1) {
     const blockRowStart = ((y / blockEdge) | 0) * BLOCKS_PER_EDGE;
     for (let x = 0; x < edge; x += 1, offset += 4) {
-      const sumIndex = (blockRowStart + ((x / blockEdge) | 0)) * 3;
+      const sumIndex = (blockRowStart + ((x / blockEdge) | 0)) * 4;
       channelSums[sumIndex] += Math.abs(first[offset] - second[offset]);
       channelSums[sumIndex + 1] += Math.abs(first[offset + 1] - second[offset + 1]);
       channelSums[sumIndex + 2] += Math.abs(first[offset + 2] - second[offset + 2]);
+      channelSums[sumIndex + 3] += Math.abs(first[offset + 3] - second[offset + 3]);
     }
   }
   return {

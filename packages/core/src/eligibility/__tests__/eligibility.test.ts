@@ -131,6 +131,8 @@ describe('getLosses', () => {
     [['motion'], createPhoto({}, { kind: 'live' })],
     [['motion'], createPhoto({ embeddedVideoBytes: 1000 })],
     [['depth', 'hdr'], createPhoto({ hasDepth: true, hasGainMap: true })],
+    [['extra-images'], createPhoto({ hasExtraImages: true })],
+    [['extra-images'], createPhoto({}, { representsBurst: true })],
     [['edit-history'], createPhoto({}, { hasEditHistory: true })],
     [
       ['extra-video-tracks', 'dolby-vision'],
