@@ -1,6 +1,6 @@
 import type { HdrTransfer, PixelSize, VideoColor, VideoInfo } from '@pare/contracts';
 import { planVideoColor } from '../../../packages/core/src/planning/video-color';
-import { buildColorTagFilter, getMatrixName } from '../tools/ffmpeg-options';
+import { buildEncoderInputFilters, getMatrixName } from '../tools/ffmpeg-options';
 
 const BT709: VideoColor = { primaries: 1, transfer: 1, matrix: 1, isFullRange: false };
 
@@ -69,14 +69,11 @@ export function buildStillFilters(info: VideoInfo, size: PixelSize): string[] {
   return [...buildScaleFilters(info, size), ...toneMapFilters];
 }
 
-/** 8-bit BT.709 whatever the source is, so that a browser draws an original and its copy alike. */
+/** 8-bit SDR with explicit tags, so that a browser draws an original and its copy alike. */
 export function buildClipFilters(info: VideoInfo, size: PixelSize): string[] {
-  const inputMatrix = info.hdrTransfer ? 'auto' : getInputMatrixName(info);
+  const color = info.hdrTransfer ? BT709 : planVideoColor(info);
   return [
     ...(info.hdrTransfer ? buildStillFilters(info, size) : []),
-    `scale=${size.width}:${size.height}:in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv`,
-    'format=yuv420p',
-    'setsar=1',
-    buildColorTagFilter(BT709),
+    ...buildEncoderInputFilters(size, color, 8),
   ];
 }

@@ -2,17 +2,18 @@ import path from 'node:path';
 import type { AudioPlan, CaptureMetadata, VideoPlan } from '@pare/contracts';
 import { formatIso6709, formatQuickTimeDate, toEpochMs } from '@pare/formats';
 import {
-  buildColorTagFilter,
+  buildEncoderInputFilters,
   buildInputArguments,
   buildSeekOptions,
   buildTimingArguments,
   formatSeconds,
-  getMatrixName,
-  getRangeName,
 } from '../tools/ffmpeg-options';
 
 /** In frame intervals. Keeps timestamp jitter from moving a frame into the previous interval. */
 const JITTER_TOLERANCE = 0.1;
+
+/** A shorter clip ends before rate control converges, so it needs a buffer model to meet its rate. */
+const RATE_CONVERGENCE_SEC = 2;
 
 /** Keeps the first frame of each interval of 1 / `frameRateLimit` seconds. */
 function buildFrameDropFilter(frameRateLimit: number): string {
@@ -22,16 +23,10 @@ function buildFrameDropFilter(frameRateLimit: number): string {
 }
 
 function buildFilters(plan: VideoPlan): string[] {
-  const { width, height } = plan.displaySize;
-  const matrixName = getMatrixName(plan.color);
   return [
     ...(plan.timeRange ? ['setpts=PTS-STARTPTS'] : []),
     ...(plan.frameRateLimit ? [buildFrameDropFilter(plan.frameRateLimit)] : []),
-    `scale=${width}:${height}:out_range=${getRangeName(plan.color)}` +
-      `:in_color_matrix=${matrixName}:out_color_matrix=${matrixName}`,
-    `format=${plan.bitDepth === 10 ? 'yuv420p10le' : 'yuv420p'}`,
-    'setsar=1',
-    buildColorTagFilter(plan.color),
+    ...buildEncoderInputFilters(plan.displaySize, plan.color, plan.bitDepth),
   ];
 }
 
@@ -50,7 +45,16 @@ function buildCodecArguments(plan: VideoPlan): string[] {
       ['-x265-params', `${parameters}:open-gop=0:info=0:log-level=error`],
     ],
   };
-  return [...argumentsByCodec[plan.codec].flat(), '-b:v', `${Math.round(plan.videoBitsPerSec)}`];
+  return argumentsByCodec[plan.codec].flat();
+}
+
+function buildRateArguments({ videoBitsPerSec, source }: VideoPlan): string[] {
+  const bitrate = `${Math.round(videoBitsPerSec)}`;
+  if (source.durationSec >= RATE_CONVERGENCE_SEC) {
+    return ['-b:v', bitrate];
+  }
+  const bufferBits = `${Math.round(videoBitsPerSec * source.durationSec)}`;
+  return ['-b:v', bitrate, '-maxrate:v', bitrate, '-bufsize:v', bufferBits];
 }
 
 function buildAudioArguments(audio: AudioPlan): string[] {
@@ -100,6 +104,7 @@ export function buildVideoArguments(
     buildInputArguments({ filePath: sourcePath, info: plan.source }, inputOptions),
     ['-vf', buildFilters(plan).join(',')],
     buildCodecArguments(plan),
+    buildRateArguments(plan),
     buildTimingArguments(getOutputDurationSec(plan), plan.framesPerSec),
     buildAudioArguments(plan.audio),
     buildMetadataArguments(plan.metadata),

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { SourceAudioCodec, VideoColor, VideoInfo } from '@pare/contracts';
+import type { PixelSize, SourceAudioCodec, VideoColor, VideoInfo } from '@pare/contracts';
 
 /** Ticks per second. The usual frame rates and phones' time scales divide it. */
 const TIME_SCALE = 90_000;
@@ -65,14 +65,19 @@ export function getMatrixName({ matrix }: VideoColor): string {
   return MATRIX_NAMES[matrix] ?? 'auto';
 }
 
-export function getRangeName({ isFullRange }: VideoColor): string {
-  return isFullRange ? 'pc' : 'tv';
-}
-
-/** Sets the tags that encoders copy from the frames. It converts no pixel. */
-export function buildColorTagFilter(color: VideoColor): string {
-  return (
-    `setparams=range=${getRangeName(color)}:color_primaries=${color.primaries}` +
-    `:color_trc=${color.transfer}:colorspace=${color.matrix}`
-  );
+/** 4:2:0 with square pixels, tagged with `color`. A YUV input must already have that matrix. */
+export function buildEncoderInputFilters(
+  { width, height }: PixelSize,
+  color: VideoColor,
+  bitDepth: 8 | 10,
+): string[] {
+  const matrix = getMatrixName(color);
+  const range = color.isFullRange ? 'pc' : 'tv';
+  return [
+    `scale=${width}:${height}:in_color_matrix=${matrix}:out_color_matrix=${matrix}:out_range=${range}`,
+    `format=${bitDepth === 10 ? 'yuv420p10le' : 'yuv420p'}`,
+    'setsar=1',
+    `setparams=range=${range}:color_primaries=${color.primaries}` +
+      `:color_trc=${color.transfer}:colorspace=${color.matrix}`,
+  ];
 }
