@@ -1,0 +1,3 @@
+export * from '../stand-ins';
+export * from './render-app';
+export * from './user-actions';
