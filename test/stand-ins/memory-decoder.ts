@@ -39,10 +39,11 @@ export function createMemoryDecoder(resolveFile: FileResolver, openUris: Set<str
     async sampleFrames(request) {
       const content = decodeFile(request.uri);
       const regions = request.regions ?? [{ x: 0, y: 0, ...request.scaledSize }];
-      const planes = regions.map((region) => drawPlane(content, request, region));
+      const colors = createHash('sha512').update(String(content.contentId)).digest();
+      const planes = regions.map((region) => drawPlane(content, colors, request, region));
       return (request.timesSec ?? [0]).map((timeSec) => ({
         timeSec: getFrameTimeSec(content, timeSec),
-        planes: planes.map((plane) => plane.slice()),
+        planes,
       }));
     },
     hasTransparentPixel: async (uri) => decodeFile(uri).isTransparent,
@@ -57,8 +58,12 @@ function getFrameTimeSec({ timeline }: Content, timeSec: number): number {
 }
 
 /** A grid of flat colours that depend on `contentId` alone, so a copy resembles its source. */
-function drawPlane(content: Content, request: SampleRequest, region: PixelRect): Uint8Array {
-  const colors = createHash('sha512').update(String(content.contentId)).digest();
+function drawPlane(
+  content: Content,
+  colors: Uint8Array,
+  request: SampleRequest,
+  region: PixelRect,
+): Uint8Array {
   const channelCount = request.pixelFormat === 'rgba' ? 4 : 1;
   const plane = new Uint8Array(region.width * region.height * channelCount);
   let offset = 0;

@@ -9,10 +9,11 @@ import {
 import { getExceededLimit, getLosses, getSkipReason, type SourceFacts } from '../eligibility';
 import {
   countPixels,
+  estimateAutoBitrate,
+  getBitrateFactor,
   getPhotoTargetBytes,
   getStreamBytes,
   isLosslessPng,
-  MIN_VIDEO_BITS_PER_SEC,
   planVideoRates,
   planVideoSize,
   type VideoMeasures,
@@ -28,26 +29,11 @@ const VIDEO_PIXELS_PER_SEC = 250_000_000;
 const PHOTO_PIXELS_PER_SEC = 15_000_000;
 const PNG_PIXELS_PER_SEC = 2_000_000;
 
-// HEVC bitrates for camera footage at 1080p and 30 fps.
+/** HEVC, for camera footage at 1080p and 30 fps. */
 const POOR_REFERENCE_BITS_PER_SEC = 1_000_000;
-const SCORE_90_REFERENCE_BITS_PER_SEC = 3_500_000;
-const SCORE_POINTS_PER_DOUBLING = 7;
-const H264_BITRATE_FACTOR = 1.5;
 
 const POOR_PHOTO_QUALITY = 0.3;
 const MIN_PANORAMA_ASPECT_RATIO = 2;
-
-/** How many times the reference bitrate this output needs for the same look. */
-function getBitrateFactor(pixelCount: number, framesPerSec: number, preset: Preset): number {
-  const codecFactor = preset.videoCodec === 'h264' ? H264_BITRATE_FACTOR : 1;
-  return (pixelCount / (1920 * 1080)) ** 0.75 * (framesPerSec / 30) ** 0.5 * codecFactor;
-}
-
-function estimateAutoBitrate(score: number, bitrateFactor: number): number {
-  const referenceBitsPerSec =
-    SCORE_90_REFERENCE_BITS_PER_SEC * 2 ** ((score - 90) / SCORE_POINTS_PER_DOUBLING);
-  return Math.max(referenceBitsPerSec * bitrateFactor, MIN_VIDEO_BITS_PER_SEC);
-}
 
 function estimateVideo(
   facts: SourceFacts,
@@ -59,7 +45,7 @@ function estimateVideo(
   const rates = planVideoRates(video, preset, capabilities);
   const pixelCount = countPixels(planVideoSize(facts.displaySize, preset.maxVideoShortEdge));
   const framesPerSec = Math.min(video.framesPerSec, preset.maxFps ?? Infinity);
-  const bitrateFactor = getBitrateFactor(pixelCount, framesPerSec, preset);
+  const bitrateFactor = getBitrateFactor(pixelCount, framesPerSec, preset.videoCodec);
   let { videoBitsPerSec } = rates;
   if (preset.targetMode === 'auto') {
     videoBitsPerSec = Math.min(

@@ -9,6 +9,7 @@ import {
 } from '@pare/contracts';
 
 import { getLosses, getOpenedFacts } from '../eligibility';
+import { scoreVideo, searchAuto } from '../quality';
 import { describeCopy, verifyOutput } from '../verification';
 import { createPlanRunner, type EncodedFile } from './plan-runner';
 import { dropDecreasingProgress, scaleProgress } from './progress';
@@ -28,7 +29,10 @@ export async function encodeWork(
   const runner = createPlanRunner(services, source.uri, context);
   let verifiedFile: EncodedFile | undefined;
   try {
-    const file = await encodeToTarget(runner, work, scaleProgress(onProgress, 0, ENCODED_PROGRESS));
+    const scoring = { decoder: services.decoder, sourceUri: source.uri, signal };
+    const onEncodeProgress = scaleProgress(onProgress, 0, ENCODED_PROGRESS);
+    const auto = await searchAuto({ ...scoring, runner, onProgress: onEncodeProgress }, work);
+    const file = auto?.file ?? (await encodeToTarget(runner, work, onEncodeProgress));
     onProgress(ENCODED_PROGRESS);
 
     const pair = { plan: file.plan, sourceUri: source.uri, outputUri: file.uri, signal };
@@ -37,6 +41,9 @@ export async function encodeWork(
       return verification;
     }
 
+    const { plan, uri } = file;
+    const quality =
+      auto?.quality ?? (plan.type === 'video' ? await scoreVideo(scoring, { plan, uri }) : null);
     const facts = getOpenedFacts(source.snapshot, work.plan.source, 'unknown');
     const noSaving = file.bytes >= Math.max(source.snapshot.details.bytes, work.plan.source.bytes);
     const losses = getLosses(facts, preset, capabilities);
@@ -45,8 +52,8 @@ export async function encodeWork(
       losses: noSaving ? [...losses, 'no-saving'] : losses,
       noSaving,
       missedTargetBytes: missesTarget(work, file.bytes) ? work.targetBytes : null,
-      missedTargetScore: null,
-      quality: null,
+      missedTargetScore: auto?.isTargetMissed ? preset.targetValue : null,
+      quality,
     };
     const digest = await services.files.computeDigest(file.uri);
     throwIfCancelled(signal);

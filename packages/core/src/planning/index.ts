@@ -1,3 +1,4 @@
+export { estimateAutoBitrate, getBitrateFactor } from './bitrate-model';
 export { getAudioBitsPerSec, planAudio } from './plan-audio';
 export {
   canKeepAlpha,
@@ -11,6 +12,7 @@ export { planVideo } from './plan-video';
 export { countPixels, planPhotoSize, planVideoSize } from './plan-size';
 export { hasStandardColor } from './video-color';
 export {
+  AUTO_MAX_SOURCE_SHARE,
   getStreamBytes,
   MIN_VIDEO_BITS_PER_SEC,
   planVideoRates,

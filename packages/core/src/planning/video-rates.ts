@@ -11,7 +11,7 @@ import { getAudioBitsPerSec, planAudio } from './plan-audio';
 export const MIN_VIDEO_BITS_PER_SEC = 300_000;
 
 /** Auto searches downwards from a plan of this share of the source. */
-const AUTO_MAX_SOURCE_SHARE = 0.8;
+export const AUTO_MAX_SOURCE_SHARE = 0.8;
 
 export type VideoMeasures = Pick<
   VideoInfo,
@@ -65,11 +65,13 @@ export function planVideoRates(
     (targetBytes * 8) / durationSec - audioBitsPerSec,
     MIN_VIDEO_BITS_PER_SEC,
   );
+  // Dropped tracks do not count: a copy that is smaller only by them is no compression.
+  const keptBitsPerSec = source.videoBitsPerSec + (audioTracks[0]?.bitsPerSec ?? 0);
   return {
     audio,
     audioBitsPerSec,
     videoBitsPerSec: Math.floor(Math.min(flooredBitsPerSec, source.videoBitsPerSec)),
     targetBytes,
-    isBelowSource: getStreamBytes(flooredBitsPerSec + audioBitsPerSec, durationSec) < bytes,
+    isBelowSource: targetBytes < bytes && MIN_VIDEO_BITS_PER_SEC + audioBitsPerSec < keptBitsPerSec,
   };
 }

@@ -1,5 +1,13 @@
 import { PareError } from '@pare/contracts';
 
+import {
+  concatBytes,
+  createDataView,
+  decodeLatin1,
+  encodeLatin1,
+  hasSignature,
+} from '../binary/bytes';
+import { createCorruptError, createTruncatedError } from '../binary/format-errors';
 import type { TimeSlicer } from '../time-slicer';
 import { computeCrc32 } from './crc32';
 
@@ -8,7 +16,7 @@ export interface Chunk {
   data: Uint8Array;
 }
 
-const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+const SIGNATURE = '\x89PNG\r\n\x1a\n';
 const TYPE_OFFSET = 4;
 const DATA_OFFSET = 8;
 const CRC_BYTES = 4;
@@ -22,11 +30,11 @@ export async function readChunks(bytes: Uint8Array, slicer: TimeSlicer): Promise
   if (bytes.length === 0) {
     throw new PareError('empty-file', 'The PNG file has no bytes');
   }
-  if (bytes.subarray(0, SIGNATURE.length).some((byte, index) => byte !== SIGNATURE[index])) {
-    throw new PareError('corrupt-file', 'The file does not start with the PNG signature');
+  if (!hasSignature(bytes, SIGNATURE)) {
+    throw createCorruptError('The file does not start with the PNG signature');
   }
 
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   const chunks: Chunk[] = [];
   let offset = SIGNATURE.length;
   while (offset + DATA_OFFSET <= bytes.length) {
@@ -35,14 +43,14 @@ export async function readChunks(bytes: Uint8Array, slicer: TimeSlicer): Promise
 
     const crc = await computeCrc32(bytes.subarray(offset + TYPE_OFFSET, crcOffset), slicer);
     if (crc !== view.getUint32(crcOffset)) {
-      throw new PareError('corrupt-file', `The PNG chunk at offset ${offset} has a wrong CRC`);
+      throw createCorruptError(`The PNG chunk at offset ${offset} has a wrong CRC`);
     }
-    const type = String.fromCharCode(...bytes.subarray(offset + TYPE_OFFSET, offset + DATA_OFFSET));
+    const type = decodeLatin1(bytes.subarray(offset + TYPE_OFFSET, offset + DATA_OFFSET));
     chunks.push({ type, data: bytes.subarray(offset + DATA_OFFSET, crcOffset) });
     if (type === 'IEND') return chunks;
     offset = crcOffset + CRC_BYTES;
   }
-  throw new PareError('truncated-file', 'The PNG file ends before its IEND chunk');
+  throw createTruncatedError('The PNG file ends before its IEND chunk');
 }
 
 export function getFileSize(chunks: readonly Chunk[]): number {
@@ -57,13 +65,12 @@ export async function writeChunks(
   slicer: TimeSlicer,
 ): Promise<Uint8Array> {
   const bytes = new Uint8Array(getFileSize(chunks));
-  const view = new DataView(bytes.buffer);
-  bytes.set(SIGNATURE);
+  const view = createDataView(bytes);
+  bytes.set(encodeLatin1(SIGNATURE));
   let offset = SIGNATURE.length;
   for (const { type, data } of chunks) {
-    const typeBytes = Array.from(type, (character) => character.charCodeAt(0));
     view.setUint32(offset, data.length);
-    bytes.set(typeBytes, offset + TYPE_OFFSET);
+    bytes.set(encodeLatin1(type), offset + TYPE_OFFSET);
     bytes.set(data, offset + DATA_OFFSET);
     const crcOffset = offset + DATA_OFFSET + data.length;
     const crc = await computeCrc32(bytes.subarray(offset + TYPE_OFFSET, crcOffset), slicer);
@@ -75,14 +82,7 @@ export async function writeChunks(
 
 /** The zlib stream that the `IDAT` chunks hold between them. */
 export function joinImageData(chunks: readonly Chunk[]): Uint8Array {
-  const parts = chunks.filter(({ type }) => type === 'IDAT');
-  const stream = new Uint8Array(parts.reduce((size, { data }) => size + data.length, 0));
-  let offset = 0;
-  for (const { data } of parts) {
-    stream.set(data, offset);
-    offset += data.length;
-  }
-  return stream;
+  return concatBytes(chunks.filter(({ type }) => type === 'IDAT').map(({ data }) => data));
 }
 
 /** Puts `chunk` directly before the image data, in place of all chunks of its type. */

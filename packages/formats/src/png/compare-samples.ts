@@ -1,5 +1,6 @@
 import type { CancellationSignal, Zlib } from '@pare/contracts';
 
+import { EMPTY_BYTES } from '../binary/bytes';
 import { createTimeSlicer } from '../time-slicer';
 import { findChunkData } from './chunks';
 import { type DecodedPng, decodePng, parsePng } from './decode-png';
@@ -10,7 +11,6 @@ type Samples = Uint8Array | Uint16Array;
 
 const MAX_16_BIT = 0xffff;
 const SCALE_8_TO_16_BIT = 257;
-const NO_DATA = new Uint8Array(0);
 
 function areSamplesEqual(first: Samples, second: Samples): boolean {
   const { length } = first;
@@ -33,11 +33,11 @@ function unpackSamples(bytes: Uint8Array, bitDepth: number): Samples {
 }
 
 function getPalette({ chunks }: DecodedPng): Uint8Array {
-  return findChunkData(chunks, 'PLTE') ?? NO_DATA;
+  return findChunkData(chunks, 'PLTE') ?? EMPTY_BYTES;
 }
 
 function getTransparency({ chunks }: DecodedPng): Uint8Array {
-  return findChunkData(chunks, 'tRNS') ?? NO_DATA;
+  return findChunkData(chunks, 'tRNS') ?? EMPTY_BYTES;
 }
 
 /** Converts one row's samples to 16-bit RGBA, in a buffer that the next call reuses. */

@@ -1,5 +1,6 @@
 import { PareError, type Zlib } from '@pare/contracts';
 
+import { createCorruptError } from '../binary/format-errors';
 import type { TimeSlicer } from '../time-slicer';
 import { type Chunk, findChunkData, joinImageData, readChunks } from './chunks';
 import { FILTER_TYPE, unfilterRowInPlace } from './filters';
@@ -33,7 +34,7 @@ export async function parsePng(bytes: Uint8Array, slicer: TimeSlicer): Promise<P
   const requiredTypes = header.colorType === COLOR_TYPE.indexed ? ['PLTE', 'IDAT'] : ['IDAT'];
   const missingType = requiredTypes.find((type) => !findChunkData(chunks, type));
   if (missingType) {
-    throw new PareError('corrupt-file', `The PNG file has no ${missingType} chunk`);
+    throw createCorruptError(`The PNG file has no ${missingType} chunk`);
   }
   return { header, chunks };
 }
@@ -59,8 +60,7 @@ export async function decodePng(
   const expectedSize = passSizes.reduce((total, size) => total + size);
   const scanlines = await zlib.inflate(joinImageData(chunks), expectedSize);
   if (scanlines.length !== expectedSize) {
-    throw new PareError(
-      'corrupt-file',
+    throw createCorruptError(
       `IDAT inflates to ${scanlines.length} bytes, expected ${expectedSize}`,
     );
   }

@@ -1,4 +1,4 @@
-import { PareError } from '@pare/contracts';
+import { createCorruptError } from '../binary/format-errors';
 
 export const FILTER_TYPE = { none: 0, sub: 1, up: 2, average: 3, paeth: 4 } as const;
 
@@ -59,7 +59,7 @@ function addPrediction(input: FilterInput, target: Uint8Array, sign: 1 | -1): vo
       }
       return;
     default:
-      throw new PareError('corrupt-file', `PNG filter type ${filterType} is unknown`);
+      throw createCorruptError(`PNG filter type ${filterType} is unknown`);
   }
 }
 

@@ -1,5 +1,7 @@
 import { LIMITS, PareError, type PixelSize } from '@pare/contracts';
 
+import { createDataView } from '../binary/bytes';
+import { createCorruptError } from '../binary/format-errors';
 import type { Chunk } from './chunks';
 
 export const COLOR_TYPE = { gray: 0, rgb: 2, indexed: 3, grayAlpha: 4, rgba: 6 } as const;
@@ -22,24 +24,21 @@ const PIXEL_LAYOUTS: Record<number, { channelCount: number; bitDepths: number[] 
 
 export function parseHeader({ type, data }: Chunk): Header {
   if (type !== 'IHDR' || data.length !== HEADER_BYTES) {
-    throw new PareError('corrupt-file', `The first PNG chunk is not a ${HEADER_BYTES}-byte IHDR`);
+    throw createCorruptError(`The first PNG chunk is not a ${HEADER_BYTES}-byte IHDR`);
   }
-  const view = new DataView(data.buffer, data.byteOffset, data.length);
+  const view = createDataView(data);
   const width = view.getUint32(0);
   const height = view.getUint32(4);
   const [bitDepth, colorType, compressionMethod, filterMethod, interlaceMethod] = data.subarray(8);
 
   if (!PIXEL_LAYOUTS[colorType]?.bitDepths.includes(bitDepth)) {
-    throw new PareError('corrupt-file', `PNG color type ${colorType} has no depth ${bitDepth}`);
+    throw createCorruptError(`PNG color type ${colorType} has no depth ${bitDepth}`);
   }
   if (compressionMethod !== 0 || filterMethod !== 0 || interlaceMethod > 1) {
-    throw new PareError(
-      'corrupt-file',
-      'IHDR has an unknown compression, filter or interlace method',
-    );
+    throw createCorruptError('IHDR has an unknown compression, filter or interlace method');
   }
   if (width === 0 || height === 0) {
-    throw new PareError('corrupt-file', `IHDR has an empty size, ${width}x${height}`);
+    throw createCorruptError(`IHDR has an empty size, ${width}x${height}`);
   }
   if (width * height > LIMITS.maxLosslessPngPixels) {
     throw new PareError(
@@ -52,7 +51,7 @@ export function parseHeader({ type, data }: Chunk): Header {
 
 export function serializeHeader(header: Header): Chunk {
   const data = new Uint8Array(HEADER_BYTES);
-  const view = new DataView(data.buffer);
+  const view = createDataView(data);
   view.setUint32(0, header.width);
   view.setUint32(4, header.height);
   data.set([header.bitDepth, header.colorType, 0, 0, header.isInterlaced ? 1 : 0], 8);

@@ -1,1 +1,2 @@
-export {};
+export { planCrops, spreadSampleTimes } from './sampling';
+export { scoreStill, scoreVideoFrame } from './score-frame';

@@ -1,0 +1,2 @@
+export { scoreVideo } from './score-video';
+export { searchAuto } from './search-auto';

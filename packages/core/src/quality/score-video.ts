@@ -1,0 +1,88 @@
+import {
+  type CancellationSignal,
+  type Decoder,
+  type QualityReport,
+  type QualitySample,
+  type SampledFrame,
+  throwIfCancelled,
+  type VideoPlan,
+} from '@pare/contracts';
+import { createTimeSlicer, planCrops, scoreVideoFrame, spreadSampleTimes } from '@pare/formats';
+
+import { clamp } from './interpolation';
+import { createVideoReport } from './quality-report';
+
+export interface ScoringContext {
+  decoder: Decoder;
+  sourceUri: string;
+  signal: CancellationSignal;
+}
+
+interface EncodedVideo {
+  plan: VideoPlan;
+  uri: string;
+}
+
+const CROP_COUNT = 192;
+const SAMPLE_INTERVAL_SEC = 2;
+const SAMPLE_COUNT_RANGE = { min: 12, max: 60 };
+
+/** More than the decoder's tolerance and a timescale's rounding, and less than any frame lasts. */
+const TIME_MARGIN_SEC = 0.002;
+
+function removeRepeatedFrames(frames: SampledFrame[]): SampledFrame[] {
+  return frames.filter((frame, index) => frame.timeSec !== frames[index - 1]?.timeSec);
+}
+
+/** The source times of the frame that the output shows at `outputTimeSec`, and of its neighbors. */
+function listSourceTimes({ source, timeRange }: VideoPlan, outputTimeSec: number): number[] {
+  const timeSec = outputTimeSec + (timeRange?.startSec ?? 0);
+  return [
+    Math.max(0, timeSec - TIME_MARGIN_SEC),
+    timeSec + TIME_MARGIN_SEC,
+    timeSec + TIME_MARGIN_SEC + 1 / source.framesPerSec,
+  ];
+}
+
+/** Scores the output's frames at `timesSec`, against the source scaled to the output's size. */
+export async function scoreFrames(
+  { decoder, sourceUri, signal }: ScoringContext,
+  { plan, uri }: EncodedVideo,
+  timesSec: number[],
+): Promise<QualitySample[]> {
+  const request = { ...planCrops(plan.displaySize, CROP_COUNT), pixelFormat: 'luma' } as const;
+  // The output goes first: under a frame-rate limit, it lacks frames that the source has.
+  const outputFrames = removeRepeatedFrames(
+    await decoder.sampleFrames({ ...request, uri, timesSec }),
+  );
+  throwIfCancelled(signal);
+  const timeGroups = outputFrames.map((frame) => listSourceTimes(plan, frame.timeSec));
+  const sourceTimesSec = timeGroups.flat().sort((first, second) => first - second);
+  const sourceFrames = await decoder.sampleFrames({
+    ...request,
+    uri: sourceUri,
+    timesSec: sourceTimesSec,
+  });
+
+  const slicer = createTimeSlicer(signal);
+  const samples: QualitySample[] = [];
+  for (const [index, { timeSec, planes }] of outputFrames.entries()) {
+    if (slicer.isSliceOver()) await slicer.yieldToEventLoop();
+    const neighbors = timeGroups[index].map((time) => sourceFrames[sourceTimesSec.indexOf(time)]);
+    const neighborCrops = removeRepeatedFrames(neighbors).map((frame) => frame.planes);
+    samples.push({ timeSec, score: Number(scoreVideoFrame(neighborCrops, planes).toFixed(1)) });
+  }
+  return samples;
+}
+
+/** Scores a copy of a whole video along its length. */
+export async function scoreVideo(
+  context: ScoringContext,
+  video: EncodedVideo,
+): Promise<QualityReport> {
+  const { durationSec } = video.plan.source;
+  const sampleCount = clamp(Math.ceil(durationSec / SAMPLE_INTERVAL_SEC), SAMPLE_COUNT_RANGE);
+  return createVideoReport(
+    await scoreFrames(context, video, spreadSampleTimes(durationSec, sampleCount)),
+  );
+}
