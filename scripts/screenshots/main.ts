@@ -2,8 +2,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buildPage } from '../../dev/automation/build-page';
 import { launchPreview } from '../../dev/automation/launch-preview';
-import { tourApp, type TourItems } from '../../dev/automation/tour';
-import { importSamples } from '../../dev/server/sample-library';
+import { tourApp } from '../../dev/automation/tour';
 import { REPOSITORY_DIRECTORY } from '../../dev/server/vite-config';
 import { composeProductImage } from './compose-product-image';
 
@@ -14,16 +13,6 @@ const PRODUCT_IMAGE_STATES = ['library', 'compress', 'queue-running', 'compare-w
 /** Long enough for a sheet's animation and for thumbnails to load. */
 const SETTLE_DELAY_MS = 900;
 
-const SAMPLE_ITEMS: TourItems = {
-  video: 'IMG_4102',
-  photo: 'IMG_4101',
-  livePhoto: 'IMG_4100',
-  secondPhoto: 'IMG_4080',
-  raw: 'IMG_4097',
-  cloudOnly: 'IMG_4078',
-  png: 'IMG_4076',
-};
-
 function getScreenshotPath(stateName: string, colorScheme: string): string {
   return path.join(OUTPUT_DIRECTORY, colorScheme, `${stateName}.png`);
 }
@@ -32,19 +21,14 @@ await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 const pageDirectory = await buildPage('production');
 const preview = await launchPreview(pageDirectory, { deviceScaleFactor: 1.5 });
 try {
-  await tourApp({
-    ...preview,
-    items: SAMPLE_ITEMS,
-    importItems: () => importSamples(preview.sandbox),
-    async visitState(stateName) {
-      await preview.page.mouse.move(0, 0);
-      for (const colorScheme of ['dark', 'light'] as const) {
-        await preview.page.emulateMedia({ colorScheme });
-        await preview.page.waitForTimeout(SETTLE_DELAY_MS);
-        await preview.page.screenshot({ path: getScreenshotPath(stateName, colorScheme) });
-      }
-      console.log(stateName);
-    },
+  await tourApp(preview, async (stateName) => {
+    await preview.page.mouse.move(0, 0);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await preview.page.emulateMedia({ colorScheme });
+      await preview.page.waitForTimeout(SETTLE_DELAY_MS);
+      await preview.page.screenshot({ path: getScreenshotPath(stateName, colorScheme) });
+    }
+    console.log(stateName);
   });
 } finally {
   preview.problems.forEach((problem) => console.error(problem));

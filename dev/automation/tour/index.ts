@@ -1,17 +1,21 @@
+import { importSamples } from '../../server/sample-library';
+import type { Preview } from '../launch-preview';
 import { tourAbout } from './about';
 import { tourEmptyTabs, tourGate } from './first-run';
 import { tourLibrary } from './library';
 import { tourCompare, tourCompressSettings, tourQueue } from './queue';
 import { tourReview } from './review';
-import type { TourContext } from './tour-context';
-
-export type { TourItems } from './tour-context';
+import { SAMPLE_ITEMS, type TourContext } from './tour-context';
 
 /** Walks through every screen and state once, for screenshots and accessibility audits. */
-export async function tourApp(context: TourContext): Promise<void> {
+export async function tourApp(
+  preview: Preview,
+  visitState: TourContext['visitState'],
+): Promise<void> {
+  const context = { ...preview, items: SAMPLE_ITEMS, visitState };
   await tourGate(context);
   await tourEmptyTabs(context);
-  await context.importItems();
+  await importSamples(preview.sandbox);
   await tourLibrary(context);
   await tourCompressSettings(context);
   await tourQueue(context);

@@ -1,20 +1,18 @@
 import type { Preview } from '../launch-preview';
 
-/** The file stems of library items of each kind that the tour needs. */
-export interface TourItems {
-  video: string;
-  photo: string;
-  livePhoto: string;
-  secondPhoto: string;
-  raw: string;
-  cloudOnly: string;
-  png: string;
-}
+/** The file stems of the sample library's items that the tour uses. */
+export const SAMPLE_ITEMS = {
+  video: 'IMG_4102',
+  photo: 'IMG_4101',
+  livePhoto: 'IMG_4100',
+  secondPhoto: 'IMG_4080',
+  raw: 'IMG_4097',
+  cloudOnly: 'IMG_4078',
+  png: 'IMG_4076',
+};
 
 export interface TourContext extends Preview {
-  items: TourItems;
-  /** Fills the library, which is empty when the tour starts. */
-  importItems(): Promise<void>;
+  items: typeof SAMPLE_ITEMS;
   /** Called with each screen or state on display. */
   visitState(name: string): Promise<void>;
 }
