@@ -1,22 +1,16 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { formatIso6709, formatQuickTimeDate } from '@pare/formats';
-import { buildColorTagFilter } from '../../services/tools/ffmpeg-options';
 import { runProgram } from '../../services/tools/run-program';
 import { drawLandscape } from '../landscape';
 import type { Sample } from '../sample-types';
 
 const MAX_PAN_PIXELS_PER_SEC = 60;
 const SWAY_PIXELS = 8;
-const SDR_FILTER = buildColorTagFilter({
-  primaries: 1,
-  transfer: 1,
-  matrix: 1,
-  isFullRange: false,
-});
+const SDR_FILTER = 'setparams=range=tv:color_primaries=bt709:color_trc=bt709:colorspace=bt709';
 /** HLG's curve is compatible with SDR's, so only the primaries need converting. */
 const HLG_FILTER = [
   'colorspace=iall=bt709:all=bt2020:format=yuv420p',
-  buildColorTagFilter({ primaries: 9, transfer: 18, matrix: 9, isFullRange: false }),
+  'setparams=range=tv:color_primaries=bt2020:color_trc=arib-std-b67:colorspace=bt2020nc',
 ].join(',');
 const H264_ARGUMENTS = ['-c:v', 'libx264', '-b:v', '8M'];
 const X265_PARAMETERS = 'qp=14:bframes=0:rc-lookahead=0:no-deblock=1:pools=1:log-level=error';
