@@ -9,9 +9,12 @@ const { balanced, high } = BUILT_IN_PRESETS;
 /** What the stand-in encoder makes of its default photo under the Balanced preset. */
 const COPY_BYTES = 1_680_000;
 
-async function selectPhotos(options: AssetOptions = {}) {
+async function selectPhotos(getOptions: (index: number) => AssetOptions = () => ({})) {
   const system = createMemorySystem();
-  const assetIds = system.library.addAssets(40, () => ({ kind: 'photo', ...options }));
+  const assetIds = system.library.addAssets(40, (index) => ({
+    kind: 'photo',
+    ...getOptions(index),
+  }));
   const { estimator, libraryIndex, dispose } = await createEngine(system.services);
   onTestFinished(dispose);
   await libraryIndex.load();
@@ -36,6 +39,14 @@ describe('calibrate', () => {
     expect(system.disk.listWorkPaths()).toEqual([]);
   });
 
+  it('corrects the photos of two cameras apart', async () => {
+    const { calibrate, estimateBytes } = await selectPhotos((index) =>
+      index % 2 ? { width: 1600, height: 1200 } : {},
+    );
+    await calibrate();
+    expect(estimateBytes()).toBe(40 * COPY_BYTES);
+  });
+
   it('does not encode a sample twice', async () => {
     const { system, calibrate } = await selectPhotos();
     await calibrate();
@@ -53,7 +64,7 @@ describe('calibrate', () => {
   });
 
   it('downloads nothing', async () => {
-    const { system, calibrate } = await selectPhotos({ isCloudOnly: true });
+    const { system, calibrate } = await selectPhotos(() => ({ isCloudOnly: true }));
     await calibrate();
     expect(system.downloads.runs).toEqual([]);
   });

@@ -16,7 +16,7 @@ const UNDECODABLE_CAUSES: (SkipReason | ErrorCode | null)[] = [
 ];
 
 /** Whether the installed tools decode the file without Pare's help. */
-export async function isDecodable(entry: ManifestEntry, filePath: string): Promise<boolean> {
+async function isDecodable(entry: ManifestEntry, filePath: string): Promise<boolean> {
   const readPixels = entry.kind === 'video' ? readFramePixels : readPhotoPixels;
   return readPixels(filePath).then(
     (pixels) => pixels.length > 0,
@@ -24,12 +24,16 @@ export async function isDecodable(entry: ManifestEntry, filePath: string): Promi
   );
 }
 
-/** The size of a copy at the bitrate floor, from what ffprobe says of the source. */
-export async function computeFloorBytes(filePath: string, preset: Preset): Promise<number> {
-  const { durationSec, audio } = await probeVideo(filePath);
-  const sourceAudioBitsPerSec = audio ? Number(audio.bit_rate ?? Infinity) : 0;
-  const audioBitsPerSec = Math.min(sourceAudioBitsPerSec, preset.audioKbps! * 1000);
-  return ((FLOOR_BITS_PER_SEC + audioBitsPerSec) * durationSec) / 8;
+/** The bitrate of a copy at the floor over that of the source's main tracks, by ffprobe. */
+export async function computeFloorShare(filePath: string, preset: Preset): Promise<number> {
+  const { bytes, durationSec, video, audio } = await probeVideo(filePath);
+  const audioLimitBitsPerSec = preset.audioKbps! * 1000;
+  // WebM states no bitrate per track.
+  const audioBitsPerSec = audio ? Number(audio.bit_rate ?? audioLimitBitsPerSec) : 0;
+  const sourceBitsPerSec = video.bit_rate
+    ? Number(video.bit_rate) + audioBitsPerSec
+    : (bytes * 8) / durationSec;
+  return (FLOOR_BITS_PER_SEC + Math.min(audioBitsPerSec, audioLimitBitsPerSec)) / sourceBitsPerSec;
 }
 
 /** Takes `info` for the facts on which the manifest is silent. */
@@ -62,8 +66,7 @@ export async function checkOutcome(
     return;
   }
   if (expectedReason === null && entry.kind === 'video') {
-    expectedReason =
-      (await computeFloorBytes(filePath, preset)) >= job.sourceBytes ? 'already-smaller' : null;
+    expectedReason = (await computeFloorShare(filePath, preset)) >= 1 ? 'already-smaller' : null;
   }
   const isExpected = expectedReason ? job.skipReason === expectedReason : job.state === 'saved';
   assert.ok(isExpected, `Expected ${expectedReason ?? 'a copy'}, but the job is ${actual}`);

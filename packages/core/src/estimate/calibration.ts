@@ -8,6 +8,7 @@ import type {
 } from '@pare/contracts';
 
 import { getExceededLimit, getItemFacts, getSkipReason, type SourceFacts } from '../eligibility';
+import { countPixels } from '../planning';
 import { encodeSample, type SampleDependencies } from './encode-sample';
 import { estimatePhotoBytes } from './photo-size-model';
 
@@ -17,15 +18,26 @@ export interface CalibrationDependencies extends SampleDependencies {
 
 interface Calibration {
   calibrate: Estimator['calibrate'];
-  /** Measured over modelled size: of this asset if it was sampled, else of its kind, else 1. */
+  /** Measured over modelled size: of this asset if it was sampled, else of similar ones, else 1. */
   getSizeCorrection(asset: Asset, facts: SourceFacts, preset: Preset): number;
 }
 
 /** Screenshots compress unlike camera pictures, so each group is sampled by itself. */
 type SampleGroup = 'photo' | 'png';
 
+interface SampleCorrection {
+  pixelCount: number;
+  correction: number;
+}
+
+interface GroupCorrections {
+  overall: number;
+  /** Photos with one pixel count tend to come from one camera or app, and so from one encoder. */
+  byPixelCount: Map<number, number>;
+}
+
 interface Measurements {
-  correctionByGroup: Record<SampleGroup, number>;
+  correctionsByGroup: Partial<Record<SampleGroup, GroupCorrections>>;
   samplesByAssetId: Map<string, { modifiedAtMs: number; outputBytes: number }>;
 }
 
@@ -53,6 +65,20 @@ function pickEvenly<Element>(elements: readonly Element[], count: number): reado
   );
 }
 
+function getMedianCorrection(samples: readonly SampleCorrection[]): number {
+  const sorted = samples.map((sample) => sample.correction).sort((first, second) => first - second);
+  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+}
+
+function summarizeCorrections(samples: readonly SampleCorrection[]): GroupCorrections {
+  const byPixelCount = new Map<number, number>();
+  for (const { pixelCount } of samples) {
+    const similarSamples = samples.filter((sample) => sample.pixelCount === pixelCount);
+    byPixelCount.set(pixelCount, getMedianCorrection(similarSamples));
+  }
+  return { overall: getMedianCorrection(samples), byPixelCount };
+}
+
 export function createCalibration(dependencies: CalibrationDependencies): Calibration {
   const { capabilities } = dependencies;
   const measurementsByKey = new Map<string, Measurements>();
@@ -62,7 +88,7 @@ export function createCalibration(dependencies: CalibrationDependencies): Calibr
     if (latest?.preset !== preset) {
       const key = getSettingsKey(preset);
       const measurements = measurementsByKey.get(key) ?? {
-        correctionByGroup: { photo: 1, png: 1 },
+        correctionsByGroup: {},
         samplesByAssetId: new Map(),
       };
       measurementsByKey.set(key, measurements);
@@ -103,8 +129,8 @@ export function createCalibration(dependencies: CalibrationDependencies): Calibr
     preset: Preset,
     signal: CancellationSignal,
   ): Promise<void> {
-    const { correctionByGroup, samplesByAssetId } = getMeasurements(preset);
-    const corrections: number[] = [];
+    const { correctionsByGroup, samplesByAssetId } = getMeasurements(preset);
+    const corrections: SampleCorrection[] = [];
     for (const { asset, modelledBytes } of pickSamples(items, group, preset)) {
       if (signal.aborted) return;
       const outputBytes =
@@ -112,12 +138,15 @@ export function createCalibration(dependencies: CalibrationDependencies): Calibr
         (await encodeSample(dependencies, asset.id, preset, signal));
       if (outputBytes !== null) {
         samplesByAssetId.set(asset.id, { modifiedAtMs: asset.modifiedAtMs, outputBytes });
-        corrections.push(outputBytes / modelledBytes);
+        corrections.push({
+          pixelCount: countPixels(asset),
+          correction: outputBytes / modelledBytes,
+        });
       }
     }
-    corrections.sort((first, second) => first - second);
-    correctionByGroup[group] =
-      corrections[Math.floor(corrections.length / 2)] ?? correctionByGroup[group];
+    if (corrections.length > 0) {
+      correctionsByGroup[group] = summarizeCorrections(corrections);
+    }
   }
 
   return {
@@ -127,9 +156,11 @@ export function createCalibration(dependencies: CalibrationDependencies): Calibr
     },
     getSizeCorrection(asset, facts, preset) {
       const measuredBytes = getMeasuredBytes(asset, preset);
-      return measuredBytes === null
-        ? getMeasurements(preset).correctionByGroup[getSampleGroup(facts)]
-        : measuredBytes / estimatePhotoBytes(facts, preset);
+      if (measuredBytes !== null) {
+        return measuredBytes / estimatePhotoBytes(facts, preset);
+      }
+      const corrections = getMeasurements(preset).correctionsByGroup[getSampleGroup(facts)];
+      return corrections?.byPixelCount.get(countPixels(asset)) ?? corrections?.overall ?? 1;
     },
   };
 }

@@ -18,7 +18,7 @@ import {
   planVideoSize,
   type VideoMeasures,
 } from '../planning';
-import { estimatePhotoBytes } from './photo-size-model';
+import { estimatePhotoBytes, estimatePhotoQuality } from './photo-size-model';
 
 type SizeEstimate = Pick<ItemEstimate, 'outputBytes' | 'encodeSec'>;
 
@@ -88,7 +88,7 @@ function estimatePhoto(
   }
 
   let outputBytes = ceilingBytes;
-  let isPoor = preset.photoQuality < POOR_PHOTO_QUALITY;
+  let isPoor = estimatePhotoQuality(preset) < POOR_PHOTO_QUALITY;
   if (targetBytes < ceilingBytes) {
     const estimateAt = (photoQuality: number): number =>
       estimatePhotoBytes(facts, { ...preset, photoQuality }) * sizeCorrection;

@@ -16,6 +16,14 @@ const FORMAT_FACTORS: Record<PhotoFormat, number> = { jpeg: 1, heic: 0.85 };
 /** Below 1, since a smaller picture has more detail in each pixel. */
 const PIXEL_SHARE_EXPONENT = 0.85;
 const LOSSLESS_PNG_SHARE = 0.75;
+const AUTO_QUALITY_PER_SCORE_POINT = 0.02;
+
+/** Auto ignores `photoQuality`. A score of 90 is taken to need the reference quality. */
+export function estimatePhotoQuality({ targetMode, targetValue, photoQuality }: Preset): number {
+  return targetMode === 'auto'
+    ? REFERENCE_QUALITY + (targetValue - 90) * AUTO_QUALITY_PER_SCORE_POINT
+    : photoQuality;
+}
 
 /** The size that the preset's quality gives, before any size target. */
 export function estimatePhotoBytes(facts: SourceFacts, preset: Preset): number {
@@ -34,6 +42,6 @@ export function estimatePhotoBytes(facts: SourceFacts, preset: Preset): number {
     ((pixelCount * bitsPerPixel) / 8) *
     pixelShare ** PIXEL_SHARE_EXPONENT *
     FORMAT_FACTORS[preset.photoFormat] *
-    Math.exp(LOG_SIZE_PER_QUALITY * (preset.photoQuality - REFERENCE_QUALITY))
+    Math.exp(LOG_SIZE_PER_QUALITY * (estimatePhotoQuality(preset) - REFERENCE_QUALITY))
   );
 }

@@ -116,6 +116,22 @@ describe('getSkipReason', () => {
     },
   );
 
+  it.each([
+    ['further tracks', 'already-smaller', { videoTrackCount: 4 }],
+    [
+      'PCM audio',
+      null,
+      { audioTracks: [createAudioTrack({ codec: 'pcm', bitsPerSec: 1_536_000 })] },
+    ],
+  ])(
+    'judges video below the bitrate floor in a file enlarged by %s as %s',
+    (_title, expected, info) => {
+      expect(judgeItem(createVideo({ bytes: 13_000_000, videoBitsPerSec: 200_000, ...info }))).toBe(
+        expected,
+      );
+    },
+  );
+
   it('skips a photo that is within an MB target', () => {
     expect(judgeItem(createPhoto(), { targetMode: 'mb', targetValue: 4 })).toBe('already-smaller');
   });

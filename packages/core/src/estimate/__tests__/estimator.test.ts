@@ -16,7 +16,7 @@ import type { CalibrationDependencies } from '../calibration';
 
 const video = createItem(createVideoInfo());
 const hdrVideo = createItem(createVideoInfo({ hdrTransfer: 'hlg' }));
-const lowBitrateVideo = createItem(createVideoInfo({ bytes: 2_000_000 }));
+const lowBitrateVideo = createItem(createVideoInfo({ bytes: 2_000_000, videoBitsPerSec: 70_000 }));
 const photo = createItem(createImageInfo());
 const gainMapPhoto = createItem(createImageInfo({ hasGainMap: true }));
 const panorama = createItem(createImageInfo({ displaySize: { width: 16_000, height: 3800 } }));
