@@ -76,6 +76,18 @@ describe('the plan', () => {
     expect((await createPlan(app, 150 * MB)).rounds).toEqual([smallIds, [largeId]]);
   });
 
+  it('follows a deletion in the library unasked', async () => {
+    const { app, library } = await launchApp();
+    const assetId = library.addAsset(CLIP);
+    await app.engine.spacePlanner.load();
+
+    library.trashAsset(assetId);
+
+    await expect
+      .poll(() => app.engine.spacePlanner.getSurvey()?.candidates, { timeout: 30_000 })
+      .toEqual([]);
+  });
+
   it('starts nothing when no copy fits', async () => {
     const { app, library } = await launchApp({ freeBytes: 210 * MB });
     library.addAsset();
@@ -103,6 +115,16 @@ describe('a goal', () => {
       { ...none, step: 'empty-trash', waitingBytes: savingBytes },
       { ...none, step: 'done', freedBytes: savingBytes },
     ]);
+  });
+
+  it('moves on to the review unasked once the copies are saved', async () => {
+    const { app, library } = await launchApp();
+    library.addAsset(CLIP);
+
+    await startGoal(app, MB);
+    await app.queues.waitUntilIdle();
+
+    expect(app.engine.spacePlanner.getGoal()?.step).toBe('review');
   });
 
   it('deletes nothing by itself', async () => {

@@ -1,27 +1,19 @@
-import { getErrorCode, type LibraryItem, MEDIA_KINDS } from '@pare/contracts';
+import { getErrorCode } from '@pare/contracts';
 import { createTimeSlicer } from '@pare/formats';
-import * as v from 'valibot';
 
 import { createRecordTable, type StorageContext } from '../storage';
-import { decodeFlags, encodeFlags, FLAG_CODE_PATTERN } from './flag-codes';
+import {
+  decodeRecord,
+  DETAILS_CHUNK_FORMAT,
+  type DetailsRecord,
+  encodeRecord,
+} from './details-record';
 import type { IndexEntry } from './index-entry';
 import type { ItemTable } from './item-table';
 import { createThrottle } from './throttle';
 
 const RECORDS_PER_CHUNK = 500;
 const WRITE_INTERVAL_MS = 3000;
-
-const recordSchema = v.tuple([
-  v.string(),
-  v.number(),
-  v.picklist(MEDIA_KINDS),
-  v.string(),
-  v.number(),
-  v.boolean(),
-  v.boolean(),
-  v.pipe(v.string(), v.regex(FLAG_CODE_PATTERN)),
-]);
-type DetailsRecord = v.InferOutput<typeof recordSchema>;
 
 /** Stores details between launches, because reading them takes minutes for a large library. */
 export interface DetailsCache {
@@ -33,18 +25,8 @@ export interface DetailsCache {
   dispose(): void;
 }
 
-function encodeRecords({ asset, details }: LibraryItem): DetailsRecord[] {
-  if (!details) return [];
-  const { id, kind, fileName, bytes, isCloudOnly, isFavorite, flags } = details;
-  const flagCode = encodeFlags(flags);
-  return [[id, asset.modifiedAtMs, kind, fileName, bytes, isCloudOnly, isFavorite, flagCode]];
-}
-
 export function createDetailsCache(storage: StorageContext, table: ItemTable): DetailsCache {
-  const records = createRecordTable(storage, {
-    name: 'library-details',
-    schema: v.array(recordSchema),
-  });
+  const records = createRecordTable(storage, DETAILS_CHUNK_FORMAT);
   const writeTask = createThrottle(writeChangedChunks, WRITE_INTERVAL_MS);
   const changedChunkIndexes = new Set<number>();
   let unwrittenEntries: IndexEntry[] = [];
@@ -52,14 +34,12 @@ export function createDetailsCache(storage: StorageContext, table: ItemTable): D
   let chunks: IndexEntry[][] | null = null;
 
   function restoreRecord(record: DetailsRecord, chunk: IndexEntry[], chunkIndex: number): void {
-    const [id, modifiedAtMs, kind, fileName, bytes, isCloudOnly, isFavorite, flagCode] = record;
+    const [id, modifiedAtMs] = record;
     const entry = table.getEntry(id);
     if (entry?.item.asset.modifiedAtMs !== modifiedAtMs) return;
     entry.chunkIndex = chunkIndex;
     chunk.push(entry);
-    if (entry.item.details) return;
-    const flags = decodeFlags(flagCode);
-    table.setDetails(entry, { id, kind, fileName, bytes, isCloudOnly, isFavorite, flags });
+    if (!entry.item.details) table.setDetails(entry, decodeRecord(record));
   }
 
   /** New entries fill the gaps that removed assets have left, so the cache needs no compaction. */
@@ -86,7 +66,9 @@ export function createDetailsCache(storage: StorageContext, table: ItemTable): D
         if (!chunks) return;
         const chunk = chunks[chunkIndex].filter((entry) => table.getEntry(entry.id) === entry);
         chunks[chunkIndex] = chunk;
-        const chunkRecords = chunk.flatMap((entry) => encodeRecords(entry.item));
+        const chunkRecords = chunk.flatMap(({ item: { asset, details } }) =>
+          details ? [encodeRecord(details, asset.modifiedAtMs)] : [],
+        );
         await records.set(String(chunkIndex), chunkRecords);
         changedChunkIndexes.delete(chunkIndex);
       }

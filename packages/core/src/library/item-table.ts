@@ -82,7 +82,10 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
       revision++;
     },
 
-    setDetails(entry, { kind, fileName, bytes, isCloudOnly, isFavorite, flags }) {
+    setDetails(
+      entry,
+      { kind, fileName, bytes, isCloudOnly, isFavorite, representsBurst = false, flags },
+    ) {
       if (!isCurrent(entry)) return false;
       const { asset, inspection } = entry.item;
       // The id and the flags are shared rather than held once more for every asset.
@@ -93,6 +96,7 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
         bytes,
         isCloudOnly,
         isFavorite,
+        representsBurst,
         flags: decodeFlags(encodeFlags(flags)),
       };
       if (entry.item.details && isShallowEqual(entry.item.details, details)) return false;

@@ -12,7 +12,10 @@ type GoalAmounts = Pick<SpaceGoal, 'deletableBytes' | 'waitingBytes' | 'freedByt
 
 export function computeGoalAmounts(jobIds: readonly string[], ledger: LedgerService): GoalAmounts {
   const amounts = { deletableBytes: 0, waitingBytes: 0, freedBytes: 0 };
-  const deletableItems = ledger.getReview().items.filter((item) => item.blocker === null);
+  // A copy that is still being read back counts too, so that no round is started in its place.
+  const deletableItems = ledger
+    .getReview()
+    .items.filter((item) => item.blocker === null || item.entry.readBack === 'pending');
   const deletableJobIds = new Set(deletableItems.map((item) => item.entry.jobId));
   for (const jobId of jobIds) {
     const entry = ledger.getEntry(jobId);

@@ -1,4 +1,4 @@
-import type { LedgerService, QueueService, SpaceGoal } from '@pare/contracts';
+import type { LedgerService, QueueService, QueueSummary, SpaceGoal } from '@pare/contracts';
 
 import { isShallowEqual } from '../library/is-shallow-equal';
 import { createThrottle } from '../library/throttle';
@@ -33,6 +33,7 @@ export function createGoalTracker(dependencies: GoalTrackerDependencies): GoalTr
   const updateTask = createThrottle(updateGoal, MIN_UPDATE_INTERVAL_MS);
   let record: GoalRecord | null = null;
   let attemptedAssetIds = new Set<string>();
+  let summary: QueueSummary | undefined;
   let goal: SpaceGoal | null = null;
 
   function updateGoal(): void {
@@ -49,15 +50,20 @@ export function createGoalTracker(dependencies: GoalTrackerDependencies): GoalTr
   }
 
   function handleChange(): void {
-    if (!goal) return;
-    if (isCompressing(queues.getQueueSummary(goal.queueId)) === (goal.step === 'compress')) {
+    if (goal?.step === 'compress' && isCompressing(queues.getQueueSummary(goal.queueId))) {
       updateTask.schedule();
     } else {
       updateGoal();
     }
   }
 
-  const subscriptions = [queues.subscribe(handleChange), ledger.subscribe(handleChange)];
+  function handleQueueChange(): void {
+    const previousSummary = summary;
+    summary = goal ? queues.getQueueSummary(goal.queueId) : undefined;
+    if (summary !== previousSummary) handleChange();
+  }
+
+  const subscriptions = [queues.subscribe(handleQueueChange), ledger.subscribe(handleChange)];
 
   const loadRecord = memoizeLoad(async () => {
     const stored = await records.get(GOAL_RECORD_ID);
@@ -73,6 +79,8 @@ export function createGoalTracker(dependencies: GoalTrackerDependencies): GoalTr
     },
     getRecord: () => record,
     async setRecord(next) {
+      // The review, from which the amounts are read, follows saves only after its first refresh.
+      if (!ledger.getReview().isLoaded) await ledger.refreshReview();
       await (next ? records.set(GOAL_RECORD_ID, next) : records.remove(GOAL_RECORD_ID));
       applyRecord(next);
     },

@@ -29,24 +29,24 @@ export const CandidateRow = memo(function CandidateRow({
   return (
     <Touchable onPress={() => onOpen(assetId)} style={styles.row}>
       <Thumbnail uri={item.asset.thumbnailUri} />
-      <View style={styles.content}>
-        <View style={styles.texts}>
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
           <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
             {formatFileName(item.details.fileName)}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {t('common:sizeEstimate', {
-              from: formatBytes(sourceBytes),
-              to: formatBytes(sourceBytes - savingBytes),
-            })}
-          </AppText>
-          {losses.length > 0 && (
-            <AppText variant="caption" color="caution">
-              {t('plan.copyLacks', { losses: describeLosses(losses) })}
-            </AppText>
-          )}
+          <Pill tone="saving" label={`−${formatBytes(savingBytes)}`} />
         </View>
-        <Pill tone="saving" label={`−${formatBytes(savingBytes)}`} />
+        <AppText variant="caption" color="muted">
+          {t('common:sizeEstimate', {
+            from: formatBytes(sourceBytes),
+            to: formatBytes(sourceBytes - savingBytes),
+          })}
+        </AppText>
+        {losses.length > 0 && (
+          <AppText variant="caption" color="caution">
+            {t('plan.copyLacks', { losses: describeLosses(losses) })}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -60,12 +60,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  content: {
-    flex: 1,
+  texts: { flex: 1, gap: spacing.xxs },
+  titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    justifyContent: 'space-between',
   },
-  texts: { flexGrow: 1, flexBasis: '55%', gap: spacing.xxs },
 });

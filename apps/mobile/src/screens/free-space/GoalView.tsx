@@ -92,7 +92,7 @@ export function GoalView({ goal, survey }: GoalViewProps): ReactElement {
           />
         ) : (
           <>
-            <RoundSteps goal={goal} />
+            <RoundSteps goal={goal} onShowQueue={showQueue} />
             {shortfall && (
               <Banner
                 icon="harddisk"

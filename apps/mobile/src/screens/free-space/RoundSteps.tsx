@@ -1,6 +1,7 @@
 import type { SpaceGoal } from '@pare/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -22,42 +23,57 @@ const STEP_INDEXES: Record<SpaceGoal['step'], number> = {
   done: STEPS.length,
 };
 
-export function RoundSteps({ goal }: { goal: SpaceGoal }): ReactElement {
+interface RoundStepsProps {
+  goal: SpaceGoal;
+  onShowQueue: () => void;
+}
+
+export function RoundSteps({ goal, onShowQueue }: RoundStepsProps): ReactElement {
   const { t } = useTranslation('freeSpace');
   const isRunning = useEngineState(
     ({ queues }) => queues.getQueue(goal.queueId)?.state === 'running',
   );
-  const percent = useEngineState(({ queues }) =>
-    formatPercent(queues.getQueueSummary(goal.queueId)?.progress ?? 0),
-  );
+  const summary = useEngineState(({ queues }) => queues.getQueueSummary(goal.queueId));
+  const { failed = 0, skipped = 0, cancelled = 0, discarded = 0 } = summary?.countByState ?? {};
+  const uncopiedCount = failed + skipped + cancelled + discarded;
   const currentIndex = STEP_INDEXES[goal.step];
-  const progress = isRunning ? percent : t('steps.paused');
+  const progress = isRunning ? formatPercent(summary?.progress ?? 0) : t('steps.paused');
 
   return (
     <>
       <SectionLabel>{t('goal.round', { number: goal.roundCount })}</SectionLabel>
-      <RowCard>
-        {STEPS.map(({ name, icon }, index) =>
-          index < currentIndex ? (
-            <ListRow
-              key={name}
-              icon="check"
-              tone="saving"
-              title={t(`steps.${name}.title`)}
-              subtitle={t('steps.done')}
-            />
-          ) : (
-            <ListRow
-              key={name}
-              icon={icon}
-              tone={index === currentIndex ? 'action' : 'muted'}
-              title={t(`steps.${name}.title`)}
-              subtitle={t(`steps.${name}.text`)}
-              value={name === 'compress' ? progress : undefined}
-            />
-          ),
-        )}
-      </RowCard>
+      {uncopiedCount !== summary?.jobCount && (
+        <RowCard>
+          {STEPS.map(({ name, icon }, index) =>
+            index < currentIndex ? (
+              <ListRow
+                key={name}
+                icon="check"
+                tone="saving"
+                title={t(`steps.${name}.title`)}
+                subtitle={t('steps.done')}
+              />
+            ) : (
+              <ListRow
+                key={name}
+                icon={icon}
+                tone={index === currentIndex ? 'action' : 'muted'}
+                title={t(`steps.${name}.title`)}
+                subtitle={t(`steps.${name}.text`)}
+                value={name === 'compress' ? progress : undefined}
+              />
+            ),
+          )}
+        </RowCard>
+      )}
+      {uncopiedCount > 0 && (
+        <Banner
+          icon="alert-outline"
+          tone="caution"
+          title={t('goal.uncopied', { count: uncopiedCount })}
+          actions={[{ label: t('actions.showReasons'), onPress: onShowQueue }]}
+        />
+      )}
     </>
   );
 }

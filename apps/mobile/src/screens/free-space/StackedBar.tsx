@@ -13,7 +13,7 @@ interface StackedBarProps {
 export function StackedBar({ segments, totalBytes }: StackedBarProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: colors.track }]}>
+    <View aria-hidden style={[styles.bar, { backgroundColor: colors.tile }]}>
       {segments.map(({ color, bytes }) => (
         <View
           key={color}

@@ -60,7 +60,7 @@ export function UsageChart({ survey, includeFavorites }: UsageChartProps): React
               <StackedBar
                 totalBytes={usages[0].bytes}
                 segments={[
-                  { color: 'action', bytes: usage.bytes - savingBytes },
+                  { color: 'outline', bytes: usage.bytes - savingBytes },
                   { color: 'saving', bytes: savingBytes },
                 ]}
               />
@@ -68,7 +68,7 @@ export function UsageChart({ survey, includeFavorites }: UsageChartProps): React
           );
         })}
         <View aria-hidden style={[styles.line, styles.legend]}>
-          {(['action', 'saving'] as const).map((color) => (
+          {(['outline', 'saving'] as const).map((color) => (
             <View key={color} style={styles.legendItem}>
               <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
               <AppText variant="caption" color="muted">

@@ -20,6 +20,7 @@ export function AssetViewerScreen({ route }: ScreenProps<'AssetViewer'>): ReactE
   const pagerRef = useRef<FlatList<string>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [{ width, height }, setPageSize] = useState({ width: 0, height: 0 });
+  const [isExpanded, setIsExpanded] = useState(false);
   const assetId = assetIds[pageIndex];
   const state = useItemState(assetId);
   const isSelected = useIsSelected(assetId);
@@ -31,14 +32,23 @@ export function AssetViewerScreen({ route }: ScreenProps<'AssetViewer'>): ReactE
 
   return (
     <Screen>
-      <HeaderCard
-        title={
-          state
-            ? formatFileName(state.item.details?.fileName ?? t('viewer.loading'))
-            : t('viewer.missing')
-        }
-        subtitle={state ? formatDate(state.item.asset.displayDateMs, 'dateTime') : undefined}
-      />
+      {!isExpanded && (
+        <HeaderCard
+          trailing={
+            <IconButton
+              icon="fullscreen"
+              label={t('viewer.hideControls')}
+              onPress={() => setIsExpanded(true)}
+            />
+          }
+          title={
+            state
+              ? formatFileName(state.item.details?.fileName ?? t('viewer.loading'))
+              : t('viewer.missing')
+          }
+          subtitle={state ? formatDate(state.item.asset.displayDateMs, 'dateTime') : undefined}
+        />
+      )}
       <View onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)} style={styles.stage}>
         {width > 0 && (
           <FlatList
@@ -69,42 +79,55 @@ export function AssetViewerScreen({ route }: ScreenProps<'AssetViewer'>): ReactE
             )}
           />
         )}
-      </View>
-      <View style={pageStyles.column}>
-        <Card style={styles.footer}>
-          {state && <ViewerDetails {...state} />}
-          <View style={styles.actions}>
+        {isExpanded && (
+          <View style={styles.collapseButton}>
             <IconButton
               isFilled
-              icon="chevron-left"
-              label={t('viewer.previous')}
-              isDisabled={pageIndex === 0}
-              onPress={() => showPage(pageIndex - 1)}
-            />
-            <View style={pageStyles.fill}>
-              <AppButton
-                variant={isSelected ? 'secondary' : 'primary'}
-                label={t(isSelected ? 'viewer.deselect' : 'viewer.select')}
-                isDisabled={state === null}
-                onPress={() => setAssetsSelected([assetId], !isSelected)}
-              />
-            </View>
-            <IconButton
-              isFilled
-              icon="chevron-right"
-              label={t('viewer.next')}
-              isDisabled={pageIndex === lastIndex}
-              onPress={() => showPage(pageIndex + 1)}
+              icon="fullscreen-exit"
+              label={t('viewer.showControls')}
+              onPress={() => setIsExpanded(false)}
             />
           </View>
-        </Card>
+        )}
       </View>
+      {!isExpanded && (
+        <View style={pageStyles.column}>
+          <Card style={styles.footer}>
+            {state && <ViewerDetails {...state} />}
+            <View style={styles.actions}>
+              <IconButton
+                isFilled
+                icon="chevron-left"
+                label={t('viewer.previous')}
+                isDisabled={pageIndex === 0}
+                onPress={() => showPage(pageIndex - 1)}
+              />
+              <View style={pageStyles.fill}>
+                <AppButton
+                  variant={isSelected ? 'secondary' : 'primary'}
+                  label={t(isSelected ? 'viewer.deselect' : 'viewer.select')}
+                  isDisabled={state === null}
+                  onPress={() => setAssetsSelected([assetId], !isSelected)}
+                />
+              </View>
+              <IconButton
+                isFilled
+                icon="chevron-right"
+                label={t('viewer.next')}
+                isDisabled={pageIndex === lastIndex}
+                onPress={() => showPage(pageIndex + 1)}
+              />
+            </View>
+          </Card>
+        </View>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1, marginVertical: spacing.md },
+  collapseButton: { position: 'absolute', top: 0, right: spacing.xl },
   footer: { padding: spacing.md },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

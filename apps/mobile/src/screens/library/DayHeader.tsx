@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
   stickyColumn: { position: 'absolute', top: 0, paddingHorizontal: spacing.sm },
   stickyCard: {
     paddingHorizontal: spacing.sm,
-    borderRadius: radius.control,
+    borderRadius: radius.tile,
     backgroundColor: colors.card,
     boxShadow: elevation.control,
   },

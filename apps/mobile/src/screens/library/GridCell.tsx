@@ -8,7 +8,7 @@ import { setAssetsSelected, useIsSelected } from '../../stores/selection-store';
 import { createThemedStyles } from '../../theme/theme';
 import { formatBytes, formatFileName } from '../../utils/format';
 import { CellBadge } from './CellBadge';
-import { getTypeBadge, listItemFacts } from './describe-item';
+import { getTypeBadge, isHdrItem, listItemFacts } from './describe-item';
 import { useItemState } from './use-item-state';
 
 const TICK_SIZE = 22;
@@ -61,11 +61,12 @@ export const GridCell = memo(function GridCell({
         style={StyleSheet.absoluteFill}
       />
       <View aria-hidden style={styles.overlay}>
-        <View style={styles.topLine}>
+        <View style={styles.typeBadges}>
           <CellBadge
             text={typeBadge.text}
             icon={details?.isCloudOnly ? 'cloud-outline' : typeBadge.icon}
           />
+          {isHdrItem(item) && <CellBadge text="HDR" />}
         </View>
         <View style={[styles.tick, isSelected && styles.selectedTick]}>
           {isSelected && <Icon name="check-bold" size={13} color="onFill" />}
@@ -83,7 +84,7 @@ export const GridCell = memo(function GridCell({
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.track },
   overlay: { position: 'absolute', inset: 5, justifyContent: 'space-between' },
-  topLine: { flexDirection: 'row' },
+  typeBadges: { alignItems: 'flex-start', gap: spacing.xxs },
   bottomLine: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
@@ -98,9 +99,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: TICK_SIZE / 2,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.onFill,
-    boxShadow: `0 0 3px ${colors.scrim}, inset 0 0 3px ${colors.scrim}`,
+    backgroundColor: colors.scrim,
+    opacity: 0.7,
   },
-  selectedTick: { backgroundColor: colors.actionFill, boxShadow: `0 0 3px ${colors.scrim}` },
+  selectedTick: { backgroundColor: colors.actionFill, opacity: 1 },
 }));

@@ -16,6 +16,9 @@ function describeTotals({ totals }: LibraryView, phase: LibraryStatus['phase']):
   if (phase === 'idle' || phase === 'listing') {
     return t('library:totals.counting');
   }
+  if (phase === 'failed' && count === 0) {
+    return t('library:totals.unavailable');
+  }
   if (totalBytes === 0) {
     return t('itemCount', { count });
   }

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { IconName } from '../../components/Icon';
 import { formatBytes, formatDuration } from '../../utils/format';
 
-export interface TypeBadge {
+interface TypeBadge {
   icon: IconName | null;
   text: string | null;
 }
@@ -27,7 +27,7 @@ export function getTypeBadge(item: LibraryItem, skipReason: SkipReason | null): 
     return { icon: null, text: 'RAW' };
   }
   if (kind === 'photo') {
-    return { icon: null, text: isHdrItem(item) ? 'HDR' : null };
+    return { icon: null, text: null };
   }
   return {
     icon: kind === 'live' ? 'motion-play-outline' : null,

@@ -1,7 +1,7 @@
 import type { LibraryIndex, LibraryItem, SkipReason } from '@pare/contracts';
 import { getEngine, useEngineState } from '../../stores/engine-store';
 
-export type CopyState = 'isCopy' | 'hasCopy' | null;
+type CopyState = 'isCopy' | 'hasCopy' | null;
 
 export interface ItemState {
   item: LibraryItem;
