@@ -87,7 +87,7 @@ export class Oracle {
     jobIds.forEach((jobId) => this.confirmedJobIds.add(jobId));
   }
 
-  /** No app can see into the trash, so a copy that gets there before it is recorded may be remade. */
+  /** No app can see into the trash, so a copy trashed before it is recorded may be remade. */
   recordTrashing(asset: MemoryAsset) {
     const isRecorded = [...this.app.system.store.entries].some(
       ([key, text]) => key.startsWith('ledger/') && text.includes(`"${asset.id}"`),

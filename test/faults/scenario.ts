@@ -21,7 +21,7 @@ export function createFiveItemApp(movesSavedFile: boolean) {
   return { app: new TestApp(system), assetIds };
 }
 
-/** With frozen clocks no timer or time slice decides the order of events, so a seed replays exactly. */
+/** With frozen clocks no timer or time slice reorders events, so a seed replays exactly. */
 export function useFrozenClocks() {
   beforeEach(
     () => void vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] }),

@@ -1,6 +1,6 @@
 import type { MemorySystem } from '../stand-ins';
 
-/** Fills the library and the stored ledger with copies of one pair, far faster than encoding would. */
+/** Fills the library and the stored ledger with copies of one pair, without encoding them. */
 export async function cloneLedgerPair(system: MemorySystem, jobId: string, count: number) {
   const { library, services } = system;
   const record = await services.store.get(`ledger/${jobId}`);

@@ -132,7 +132,7 @@ export class OriginalDeleter {
     log.recordEvent('deletion-answered', { assetCount: assetIds.length, answer: answer ?? null });
     const outcomes = await this.recordResults(intents, answer ?? null);
 
-    // A copy can go missing while the prompt is open. The restore alert must not wait for a refresh.
+    // A copy can go missing while the prompt is open. Its restore alert must show at once.
     await this.checkAllPairs([...outcomes.keys()]).catch(logFailure(log, 'deletion-lookup-failed'));
     await this.ledger.commitChanges();
     return outcomes;

@@ -25,7 +25,7 @@ export interface ManagedLog extends DiagnosticsLog {
   flush(): Promise<void>;
 }
 
-/** A rejection handler for work that nobody awaits. A message could hold a file name; a code cannot. */
+/** A rejection handler that logs only the error code, since a message could hold a file name. */
 export function logFailure(log: DiagnosticsLog, event: string): (error: unknown) => void {
   return (error) => log.recordEvent(event, { error: getErrorCode(error) });
 }

@@ -2,7 +2,7 @@ import type { DiagnosticsLog } from '@pare/contracts';
 
 import { logFailure } from '../diagnostics';
 
-/** Keeps hold of work that runs in the background, so that it can be awaited and no failure is lost. */
+/** Tracks background work, so that it can be awaited and no failure is lost. */
 export class TaskTracker {
   private readonly pendingTasks = new Set<Promise<unknown>>();
 

@@ -24,7 +24,7 @@ function listCopies(ledger: Ledger, deletions: DeletionIndex, assetId: string): 
     );
 }
 
-/** A copy that Pare deleted in favour of a still smaller one counts for as long as that one does. */
+/** A copy that Pare deleted in favour of a smaller one counts for as long as that one does. */
 function hasVerifiedCopy(ledger: Ledger, deletions: DeletionIndex, assetId: string): boolean {
   return listCopies(ledger, deletions, assetId).some(
     ({ readBack, copy }) =>

@@ -7,7 +7,7 @@ import { isSameFingerprint } from './fingerprint';
 import type { Ledger, PairStatus } from './ledger';
 import { isOriginalDeleted, type LedgerRecord } from './ledger-record';
 
-/** The most that one call of `checkPairs` should get: a lookup takes milliseconds an asset on iOS. */
+/** The batch size for `checkPairs`: a lookup takes milliseconds an asset on iOS. */
 export const PAIRS_PER_LOOKUP = 100;
 
 interface PairCheck {

@@ -49,7 +49,7 @@ export class JobRun {
     private readonly preset: Preset,
   ) {}
 
-  /** Once aborted, it changes nothing about the job, leaves no file and rejects with `cancelled`. */
+  /** Once aborted, it does not change the job, leaves no file and rejects with `cancelled`. */
   async execute(): Promise<void> {
     const snapshot = await this.lookUpSource();
     const { id, kind, bytes, isCloudOnly } = snapshot.details;

@@ -1,6 +1,6 @@
 import type { JobState } from '@pare/contracts';
 
-/** Every change of state that a job can make. `docs/architecture/state-machine.md` has the causes. */
+/** Every allowed transition of a job. `docs/architecture/state-machine.md` has the causes. */
 const JOB_TRANSITIONS: Record<JobState, readonly JobState[]> = {
   queued: ['fetching', 'encoding', 'cancelled', 'failed'],
   fetching: ['encoding', 'paused', 'cancelled', 'failed'],

@@ -38,7 +38,7 @@ interface ActionDependencies {
   scheduler: Scheduler;
 }
 
-/** What the user can do to queues and jobs. An action that the state does not allow does nothing. */
+/** The user's commands. An action that the state does not allow does nothing. */
 export function createQueueActions(
   context: EngineContext,
   { registry, ledger, loader, runner, saver, scheduler }: ActionDependencies,

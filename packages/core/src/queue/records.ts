@@ -75,7 +75,7 @@ const jobRecordSchema = v.object({
       }),
     }),
   ),
-  /** Kept until the job is saved, so that every retry first looks for the earlier attempt's copy. */
+  /** Kept until the job is saved, so that a retry first looks for the earlier attempt's copy. */
   saveIntent: v.nullable(saveIntentSchema),
 });
 

@@ -18,7 +18,7 @@ function countCrash({ log }: EngineContext, registry: QueueRegistry, job: Job): 
     : new PareError('repeated-crash', `The app died ${crashCount} times in a row during this job`);
 }
 
-/** Settles intents, then requeues, then sweeps. It runs before anything else can use a work file. */
+/** Settles intents, then requeues, then sweeps. Runs before any other use of a work file. */
 export async function recoverQueues(
   context: EngineContext,
   registry: QueueRegistry,

@@ -61,7 +61,7 @@ export class CopySaver {
     if (errors.length > 0) throw errors[0];
   }
 
-  /** Holds an interrupted save against the library, and saves nothing. Never waits for a read-back. */
+  /** Settles an interrupted save without repeating it. Does not wait for the read-back. */
   async settleJob(jobId: string, cause: PareError | null): Promise<void> {
     const { context, ledger } = this;
     this.registry.updateJob(jobId, { ...NO_ERROR, state: 'saving' });

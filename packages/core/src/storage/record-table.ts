@@ -24,7 +24,7 @@ export interface StorageContext {
   log: Pick<DiagnosticsLog, 'recordEvent'>;
 }
 
-/** A record that cannot be read is moved to `unreadable/<key>/<n>`, logged and returned as `null`. */
+/** An unreadable record is moved to `unreadable/<key>/<n>`, logged and returned as `null`. */
 export interface RecordTable<Value> {
   get(id: string): Promise<Value | null>;
   getMany(ids: readonly string[]): Promise<(Value | null)[]>;
