@@ -1,4 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import { execa } from 'execa';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import {
@@ -41,6 +42,33 @@ describe('the photo encoder', () => {
     const sourcePath = await generatePhoto(createTemporaryPath(`source.${extension}`));
     const pixels = await readPhotoPixels(await encodeFile(sourcePath, { format: 'jpeg' }));
     expect(measureDifference(pixels, await readPhotoPixels(sourcePath))).toBeLessThan(3);
+  });
+
+  it('takes the primary picture of a HEIC collection, not the first', async () => {
+    const firstPath = await generatePhoto(createTemporaryPath('first.png'), drawPicture().flip());
+    const primaryPath = await generatePhoto(createTemporaryPath('primary.png'));
+    const sourcePath = createTemporaryPath('collection.heic');
+    await execa('heif-enc', ['-o', sourcePath, firstPath, primaryPath]);
+    const bytes = await readFile(sourcePath);
+    const lastItemId = bytes.readUInt16BE(bytes.lastIndexOf('infe') + 8);
+    bytes.writeUInt16BE(lastItemId, bytes.indexOf('pitm') + 8);
+    await writeFile(sourcePath, bytes);
+
+    const pixels = await readPhotoPixels(await encodeFile(sourcePath, { format: 'jpeg' }));
+    expect(measureDifference(pixels, await readPhotoPixels(primaryPath))).toBeLessThan(3);
+  });
+
+  it('reads a HEIC with a metadata reference that libheif refuses', async () => {
+    const image = drawPicture().withExif({ IFD0: { Model: 'iPhone 15' } });
+    const sourcePath = await generatePhoto(createTemporaryPath('source.heic'), image);
+    const expectedPixels = await readPhotoPixels(sourcePath);
+    const bytes = await readFile(sourcePath);
+    const unknownItemId = 999;
+    bytes.writeUInt16BE(unknownItemId, bytes.indexOf('cdsc') + 8);
+    await writeFile(sourcePath, bytes);
+
+    const pixels = await readPhotoPixels(await encodeFile(sourcePath, { format: 'jpeg' }));
+    expect(measureDifference(pixels, expectedPixels)).toBeLessThan(3);
   });
 
   it.each([

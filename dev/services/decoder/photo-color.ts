@@ -1,16 +1,11 @@
 import { deflateSync } from 'node:zlib';
-import type { VideoColor } from '@pare/contracts';
+import type { ImageInfo } from '@pare/contracts';
 import sharp, { type Sharp } from 'sharp';
-import {
-  FULL_BOX_PREFIX_BYTES,
-  parseBoxes,
-  readBoxBody,
-  requireFileBox,
-} from '../../../packages/formats/src/containers/boxes';
-import { findContainerColor } from '../../../packages/formats/src/inspect/color';
-import { getPrimaryItem, parseItems } from '../../../packages/formats/src/inspect/image/heif-items';
-import { withFileSource } from '../file-source';
 import { insertPngChunk } from '../tools/png-chunk';
+import { findHeifColor } from './heif-boxes';
+
+/** The ITU-T H.273 code point. */
+const BT2020_PRIMARIES = 9;
 
 /** The XYZ values of the BT.2020 primaries adapted to D50, by ICC tag. */
 const BT2020_COLORANTS = {
@@ -19,18 +14,13 @@ const BT2020_COLORANTS = {
   bXYZ: [0.12505, 0.04561, 0.79684],
 };
 
-export type WideGamut = 'display-p3' | 'bt2020';
+type WideGamut = 'display-p3' | 'bt2020';
 
-/** The `nclx` code points of a HEIC's or AVIF's primary picture, or of its first tile. */
-export function readHeifColor(filePath: string): Promise<VideoColor | null> {
-  return withFileSource(filePath, async (source) => {
-    const meta = await readBoxBody(source, await requireFileBox(source, 'meta'));
-    const metaBoxes = parseBoxes(meta.subarray(FULL_BOX_PREFIX_BYTES));
-    const items = parseItems(metaBoxes);
-    const primary = getPrimaryItem(metaBoxes, items);
-    const [tileId] = primary.references.get('dimg') ?? [];
-    return findContainerColor([...primary.properties, ...(items.get(tileId)?.properties ?? [])]);
-  });
+export function findWideGamut(photo: Uint8Array, info: ImageInfo): WideGamut | null {
+  if (info.colorProfile === 'other' && ['heic', 'avif'].includes(info.format)) {
+    return findHeifColor(photo)?.primaries === BT2020_PRIMARIES ? 'bt2020' : null;
+  }
+  return info.colorProfile === 'display-p3' ? 'display-p3' : null;
 }
 
 /** sharp's built-in Display P3 profile, with other primaries for BT.2020. */
