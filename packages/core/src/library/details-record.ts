@@ -33,8 +33,8 @@ export function encodeRecord(details: AssetDetails, modifiedAtMs: number): Detai
     details.bytes,
     details.isCloudOnly,
     details.isFavorite,
-    details.representsBurst ?? false,
     encodeFlags(details.flags),
+    details.representsBurst ?? false,
   ];
 }
 
