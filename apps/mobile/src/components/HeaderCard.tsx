@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText, PinnedContent } from './AppText';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { pageStyles } from './Screen';
@@ -20,24 +20,26 @@ export function HeaderCard({ title, subtitle, trailing }: HeaderCardProps): Reac
   const navigation = useNavigation();
   return (
     <View style={[pageStyles.column, styles.container]}>
-      <Card style={styles.card}>
-        <IconButton
-          icon="chevron-left"
-          label={t('actions.back')}
-          onPress={() => navigation.goBack()}
-        />
-        <View style={pageStyles.fill}>
-          <AppText role="heading" variant="heading" numberOfLines={2}>
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" color="muted">
-              {subtitle}
+      <PinnedContent>
+        <Card style={styles.card}>
+          <IconButton
+            icon="chevron-left"
+            label={t('actions.back')}
+            onPress={() => navigation.goBack()}
+          />
+          <View style={pageStyles.fill}>
+            <AppText role="heading" variant="heading" numberOfLines={2}>
+              {title}
             </AppText>
-          )}
-        </View>
-        {trailing}
-      </Card>
+            {subtitle !== undefined && (
+              <AppText variant="caption" color="muted">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {trailing}
+        </Card>
+      </PinnedContent>
     </View>
   );
 }

@@ -4,9 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { FooterCard } from '../../components/FooterCard';
 import { Pill } from '../../components/Pill';
-import { pageStyles } from '../../components/Screen';
 import { formatBytes, formatPercent } from '../../utils/format';
 
 interface EstimateFooterProps {
@@ -19,39 +18,36 @@ export function EstimateFooter({ estimate, children }: EstimateFooterProps): Rea
   const { sourceBytes, outputBytes, isComplete } = estimate;
   const savedFraction = 1 - outputBytes / sourceBytes;
   return (
-    <View style={pageStyles.column}>
-      <Card style={styles.card}>
-        {sourceBytes > 0 && (
-          <View aria-live="polite" style={styles.summary}>
-            <AppText variant="heading">
-              {t('common:sizeEstimate', {
-                from: formatBytes(sourceBytes),
-                to: formatBytes(outputBytes),
-              })}
-            </AppText>
-            {savedFraction >= 0.01 ? (
-              <Pill
-                tone="saving"
-                label={t('estimate.smaller', { percent: formatPercent(savedFraction) })}
-              />
-            ) : (
-              <Pill tone="caution" label={t('common:noSaving')} />
-            )}
-          </View>
-        )}
-        {(!isComplete || sourceBytes === 0) && (
-          <AppText variant="caption" color="muted">
-            {t(isComplete ? 'estimate.nothingEligible' : 'estimate.incomplete')}
+    <FooterCard>
+      {sourceBytes > 0 && (
+        <View aria-live="polite" style={styles.summary}>
+          <AppText variant="heading">
+            {t('common:sizeEstimate', {
+              from: formatBytes(sourceBytes),
+              to: formatBytes(outputBytes),
+            })}
           </AppText>
-        )}
-        {children}
-      </Card>
-    </View>
+          {savedFraction >= 0.01 ? (
+            <Pill
+              tone="saving"
+              label={t('estimate.smaller', { percent: formatPercent(savedFraction) })}
+            />
+          ) : (
+            <Pill tone="caution" label={t('common:noSaving')} />
+          )}
+        </View>
+      )}
+      {(!isComplete || sourceBytes === 0) && (
+        <AppText variant="caption" color="muted">
+          {t(isComplete ? 'estimate.nothingEligible' : 'estimate.incomplete')}
+        </AppText>
+      )}
+      {children}
+    </FooterCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14, gap: 10 },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

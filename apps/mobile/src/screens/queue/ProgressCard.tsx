@@ -42,7 +42,7 @@ export function ProgressCard({ queue }: { queue: Queue }): ReactElement {
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText variant="label" color="action" style={styles.percent}>
+        <AppText variant="label" color="action">
           {formatPercent(summary.progress)}
         </AppText>
       </View>
@@ -101,9 +101,9 @@ export function ProgressCard({ queue }: { queue: Queue }): ReactElement {
 const styles = StyleSheet.create({
   titleLine: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  percent: { flexShrink: 0 },
 });
