@@ -10,7 +10,7 @@ export default defineConfig({
           name: 'unit',
           include: [
             '{packages,bench,scripts}/**/__tests__/**/*.test.ts',
-            'test/{stand-ins,in-memory}/**/*.test.ts',
+            'test/{stand-ins,in-memory,phone}/**/*.test.ts',
           ],
           testTimeout: 120_000,
         },

@@ -11,9 +11,9 @@ import {
 export function describeCloudLibraryContract(
   createHarness: HarnessFactory<'library' | 'files' | 'addAsset' | 'setDeviceStatus'>,
 ): void {
-  async function setUpCloudAsset() {
+  async function setUpCloudAsset(kind: 'video' | 'photo' = 'video') {
     const harness = await createHarness();
-    return { ...harness, assetId: await harness.addAsset({ kind: 'video', isCloudOnly: true }) };
+    return { ...harness, assetId: await harness.addAsset({ kind, isCloudOnly: true }) };
   }
 
   describe('MediaLibrary, given a cloud-only asset', () => {
@@ -24,11 +24,16 @@ export function describeCloudLibraryContract(
       expect(await files.listWorkPaths()).toEqual([]);
     });
 
-    it('downloads all of it to downloadStem plus its extension', async () => {
-      const { library, files, assetId } = await setUpCloudAsset();
-      const { uri, workPath } = await openAsset(library, assetId);
-      expect(workPath).toMatch(/^download\.(mov|mp4)$/i);
+    it('downloads a photo to downloadStem plus its extension', async () => {
+      const { library, files, assetId } = await setUpCloudAsset('photo');
+      const { workPath } = await openAsset(library, assetId);
+      expect(workPath).toMatch(/^download\.jpe?g$/i);
       expect(await files.listWorkPaths()).toEqual([workPath]);
+    });
+
+    it('downloads all of it', async () => {
+      const { library, files, assetId } = await setUpCloudAsset();
+      const { uri } = await openAsset(library, assetId);
       expect(await files.getSize(uri)).toBe((await getSnapshot(library, assetId)).details.bytes);
     });
 

@@ -5,6 +5,7 @@ import { describeReading } from './reading';
 import { describeWriting } from './writing';
 
 export { describeCloudLibraryContract } from './cloud';
+export { describeLibraryDatabaseContract } from './database';
 export { describeFingerprintContract } from './fingerprint';
 
 export function describeMediaLibraryContract(createHarness: LibraryHarnessFactory): void {

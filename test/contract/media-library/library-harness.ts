@@ -33,3 +33,8 @@ export async function createSaveRequest(
     attributes: ATTRIBUTES,
   };
 }
+
+export async function setUpSave(createHarness: LibraryHarnessFactory) {
+  const harness = await createHarness();
+  return { ...harness, request: await createSaveRequest(harness) };
+}

@@ -1,2 +1,2 @@
-export { inspectUri } from './inspect-uri';
+export { inspectUri, openByteSource } from './inspect-uri';
 export { createMediaPipeline } from './media-pipeline';
