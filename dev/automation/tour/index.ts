@@ -1,9 +1,10 @@
 import { importSamples } from '../../server/sample-library';
 import type { Preview } from '../launch-preview';
 import { tourAbout } from './about';
+import { tourCompare } from './compare';
 import { tourEmptyTabs, tourGate } from './first-run';
 import { tourLibrary } from './library';
-import { tourCompare, tourCompressSettings, tourQueue } from './queue';
+import { tourCompressSettings, tourQueue } from './queue';
 import { tourReview } from './review';
 import { SAMPLE_ITEMS, type TourContext } from './tour-context';
 

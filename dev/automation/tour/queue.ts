@@ -49,8 +49,3 @@ export async function tourQueue({ app, sandbox, items, visitState }: TourContext
   await visitState('queue-job-actions');
   await app.tapButton('Close');
 }
-
-export async function tourCompare({ app }: TourContext): Promise<void> {
-  await app.tapButton(/^Save all/);
-  await app.getControl('button', /^Save all/).waitFor({ state: 'hidden' });
-}

@@ -1,0 +1,59 @@
+import { radius, spacing } from '@pare/design-tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { pageStyles } from '../../components/Screen';
+import { createThemedStyles } from '../../theme/theme';
+
+const MAX_SIDEBAR_WIDTH = 360;
+const LARGE_FONT_SCALE = 1.5;
+
+interface CompareLayoutProps {
+  header: ReactNode;
+  stage: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** Both orientations render one tree, so that a rotation does not remount the players. */
+export function CompareLayout({
+  header,
+  stage,
+  footer,
+  children,
+}: CompareLayoutProps): ReactElement {
+  const styles = useStyles();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isLandscape = width > height;
+  const sidebarWidth = Math.min(MAX_SIDEBAR_WIDTH, width / 2);
+  const sidebarStyle = isLandscape && [styles.sidebar, { width: sidebarWidth }];
+  const stageStyle = isLandscape
+    ? [styles.landscapeStage, { right: sidebarWidth }]
+    : [styles.portraitStage, fontScale >= LARGE_FONT_SCALE && styles.shortStage];
+
+  return (
+    <View style={pageStyles.fill}>
+      <View style={sidebarStyle}>{header}</View>
+      <View style={[styles.stage, stageStyle]}>{stage}</View>
+      <ScrollView tabIndex={0} style={isLandscape ? sidebarStyle : styles.portraitPanel}>
+        <View style={[pageStyles.column, styles.section]}>{children}</View>
+      </ScrollView>
+      {footer && <View style={[pageStyles.column, styles.section, sidebarStyle]}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  stage: { overflow: 'hidden', backgroundColor: colors.backdrop },
+  portraitStage: { flexGrow: 1, flexBasis: '40%', marginTop: spacing.sm },
+  shortStage: { flexBasis: '28%' },
+  landscapeStage: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: 0,
+    left: spacing.lg,
+    borderRadius: radius.card,
+  },
+  sidebar: { alignSelf: 'flex-end' },
+  portraitPanel: { flexGrow: 0 },
+  section: { gap: spacing.sm, paddingTop: spacing.sm },
+}));
