@@ -133,6 +133,16 @@ describe('on iOS', () => {
     expect(await files.getSize((await openAsset(library, id)).uri)).toBeGreaterThan(0);
   });
 
+  it('keeps the fingerprint when a sidecar appears', async () => {
+    const { library, gallery, state } = createFakePhone('ios');
+    const id = gallery.addAsset({ kind: 'photo', bytes: 1000 });
+    const { fingerprint } = await getSnapshot(library, id);
+    state.recordOverrides.set(id, {
+      resources: createResources({ 1: 'public.jpeg', 16: 'public.xml' }),
+    });
+    expect((await getSnapshot(library, id)).fingerprint).toEqual(fingerprint);
+  });
+
   it('lists no shared album', async () => {
     const { library, gallery, state } = createFakePhone('ios');
     gallery.addAsset({ albumTitles: ['Family', 'Trips'] });

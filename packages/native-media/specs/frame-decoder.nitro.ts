@@ -2,7 +2,7 @@ import type { HybridObject } from 'react-native-nitro-modules';
 
 /**
  * `luma`: one full-range byte a pixel. `rgba`: four sRGB bytes a pixel, premultiplied by alpha.
- * HDR is tone-mapped by the system.
+ * HDR is tone-mapped by the system, except in iOS video samples, which keep their coded values.
  */
 export type PlaneFormat = 'luma' | 'rgba';
 

@@ -62,6 +62,10 @@ export interface VideoRequest {
   /** Frames above this rate are dropped. Kept frames keep their timestamps. */
   frameRateLimit?: number;
   keyFrameIntervalSec: number;
+  /** The expected duration of the picture, up to which Android extends the last frame. */
+  durationSec: number;
+  /** The limit of that extension, so that it cannot hide missing frames from verification. */
+  maxFrameDurationSec: number;
   /** Needs `hevc`. Android writes 10 bits for HDR sources, and only for those. */
   isTenBit: boolean;
   /** ITU-T H.273 code points. Android takes the colour from the source instead. */

@@ -34,6 +34,7 @@ export function createVideoSettings(
   const { source, audio, color, metadata } = plan;
   const { width, height } = plan.displaySize;
   const isSideways = source.rotation % 180 !== 0;
+  const droppedDurationSec = plan.frameRateLimit === null ? 0 : 1 / plan.frameRateLimit;
   return {
     range: plan.timeRange ?? undefined,
     videoTrackIndex: source.videoTrackIndex,
@@ -48,6 +49,8 @@ export function createVideoSettings(
     framesPerSec: plan.framesPerSec,
     frameRateLimit: plan.frameRateLimit ?? undefined,
     keyFrameIntervalSec: plan.keyFrameIntervalSec,
+    durationSec: (plan.timeRange ?? source).durationSec,
+    maxFrameDurationSec: source.maxFrameDurationSec + droppedDurationSec,
     isTenBit: plan.bitDepth === 10,
     colorPrimaries: color.primaries,
     colorTransfer: color.transfer,

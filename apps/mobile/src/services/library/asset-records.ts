@@ -15,6 +15,12 @@ const RESOURCE_TYPES = {
   adjustmentData: [7],
   pairedVideo: [9, 10],
 };
+/** Leaves out sidecars and proxies, whose sizes may change without an edit. */
+const MEDIA_RESOURCE_TYPES = [
+  ...RESOURCE_TYPES.original,
+  ...RESOURCE_TYPES.edited,
+  ...RESOURCE_TYPES.pairedVideo,
+];
 const SUBTYPE_BITS = { live: 1 << 3, spatial: 1 << 10, highFrameRate: 1 << 17 };
 const ANIMATED_PLAYBACK_STYLE = 2;
 
@@ -85,6 +91,7 @@ export function toDetails(record: AssetRecord): AssetDetails {
 export function toFingerprint(record: AssetRecord): Fingerprint {
   return {
     resourceBytes: record.resources
+      .filter(({ resourceType }) => MEDIA_RESOURCE_TYPES.includes(resourceType))
       .map(({ bytes }) => bytes)
       .sort((first, second) => first - second),
     ...getUprightSize(record),

@@ -70,6 +70,8 @@ namespace margelo::nitro::paremedia {
     double framesPerSec     SWIFT_PRIVATE;
     std::optional<double> frameRateLimit     SWIFT_PRIVATE;
     double keyFrameIntervalSec     SWIFT_PRIVATE;
+    double durationSec     SWIFT_PRIVATE;
+    double maxFrameDurationSec     SWIFT_PRIVATE;
     bool isTenBit     SWIFT_PRIVATE;
     double colorPrimaries     SWIFT_PRIVATE;
     double colorTransfer     SWIFT_PRIVATE;
@@ -83,7 +85,7 @@ namespace margelo::nitro::paremedia {
 
   public:
     VideoRequest() = default;
-    explicit VideoRequest(std::string sourceUri, std::string outputPath, std::optional<SourceRange> range, double videoTrackIndex, OutputCodec codec, double storedWidth, double storedHeight, double displayWidth, double displayHeight, bool isDownscaled, double videoBitsPerSec, bool prefersConstantBitrate, double framesPerSec, std::optional<double> frameRateLimit, double keyFrameIntervalSec, bool isTenBit, double colorPrimaries, double colorTransfer, double colorMatrix, bool isFullRange, std::optional<double> audioTrackIndex, std::optional<AacSettings> aac, std::vector<QuickTimeEntry> quickTimeEntries, std::optional<double> creationTimeMs, std::optional<Coordinates> location): sourceUri(sourceUri), outputPath(outputPath), range(range), videoTrackIndex(videoTrackIndex), codec(codec), storedWidth(storedWidth), storedHeight(storedHeight), displayWidth(displayWidth), displayHeight(displayHeight), isDownscaled(isDownscaled), videoBitsPerSec(videoBitsPerSec), prefersConstantBitrate(prefersConstantBitrate), framesPerSec(framesPerSec), frameRateLimit(frameRateLimit), keyFrameIntervalSec(keyFrameIntervalSec), isTenBit(isTenBit), colorPrimaries(colorPrimaries), colorTransfer(colorTransfer), colorMatrix(colorMatrix), isFullRange(isFullRange), audioTrackIndex(audioTrackIndex), aac(aac), quickTimeEntries(quickTimeEntries), creationTimeMs(creationTimeMs), location(location) {}
+    explicit VideoRequest(std::string sourceUri, std::string outputPath, std::optional<SourceRange> range, double videoTrackIndex, OutputCodec codec, double storedWidth, double storedHeight, double displayWidth, double displayHeight, bool isDownscaled, double videoBitsPerSec, bool prefersConstantBitrate, double framesPerSec, std::optional<double> frameRateLimit, double keyFrameIntervalSec, double durationSec, double maxFrameDurationSec, bool isTenBit, double colorPrimaries, double colorTransfer, double colorMatrix, bool isFullRange, std::optional<double> audioTrackIndex, std::optional<AacSettings> aac, std::vector<QuickTimeEntry> quickTimeEntries, std::optional<double> creationTimeMs, std::optional<Coordinates> location): sourceUri(sourceUri), outputPath(outputPath), range(range), videoTrackIndex(videoTrackIndex), codec(codec), storedWidth(storedWidth), storedHeight(storedHeight), displayWidth(displayWidth), displayHeight(displayHeight), isDownscaled(isDownscaled), videoBitsPerSec(videoBitsPerSec), prefersConstantBitrate(prefersConstantBitrate), framesPerSec(framesPerSec), frameRateLimit(frameRateLimit), keyFrameIntervalSec(keyFrameIntervalSec), durationSec(durationSec), maxFrameDurationSec(maxFrameDurationSec), isTenBit(isTenBit), colorPrimaries(colorPrimaries), colorTransfer(colorTransfer), colorMatrix(colorMatrix), isFullRange(isFullRange), audioTrackIndex(audioTrackIndex), aac(aac), quickTimeEntries(quickTimeEntries), creationTimeMs(creationTimeMs), location(location) {}
 
   public:
     // VideoRequest is not equatable because these properties are not equatable: quickTimeEntries
@@ -114,6 +116,8 @@ namespace margelo::nitro {
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "framesPerSec"))),
         JSIConverter<std::optional<double>>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "frameRateLimit"))),
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "keyFrameIntervalSec"))),
+        JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "durationSec"))),
+        JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "maxFrameDurationSec"))),
         JSIConverter<bool>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isTenBit"))),
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "colorPrimaries"))),
         JSIConverter<double>::fromJSI(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "colorTransfer"))),
@@ -143,6 +147,8 @@ namespace margelo::nitro {
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "framesPerSec"), JSIConverter<double>::toJSI(runtime, arg.framesPerSec));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "frameRateLimit"), JSIConverter<std::optional<double>>::toJSI(runtime, arg.frameRateLimit));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "keyFrameIntervalSec"), JSIConverter<double>::toJSI(runtime, arg.keyFrameIntervalSec));
+      obj.setProperty(runtime, PropNameIDCache::get(runtime, "durationSec"), JSIConverter<double>::toJSI(runtime, arg.durationSec));
+      obj.setProperty(runtime, PropNameIDCache::get(runtime, "maxFrameDurationSec"), JSIConverter<double>::toJSI(runtime, arg.maxFrameDurationSec));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "isTenBit"), JSIConverter<bool>::toJSI(runtime, arg.isTenBit));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "colorPrimaries"), JSIConverter<double>::toJSI(runtime, arg.colorPrimaries));
       obj.setProperty(runtime, PropNameIDCache::get(runtime, "colorTransfer"), JSIConverter<double>::toJSI(runtime, arg.colorTransfer));
@@ -178,6 +184,8 @@ namespace margelo::nitro {
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "framesPerSec")))) return false;
       if (!JSIConverter<std::optional<double>>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "frameRateLimit")))) return false;
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "keyFrameIntervalSec")))) return false;
+      if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "durationSec")))) return false;
+      if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "maxFrameDurationSec")))) return false;
       if (!JSIConverter<bool>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "isTenBit")))) return false;
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "colorPrimaries")))) return false;
       if (!JSIConverter<double>::canConvert(runtime, obj.getProperty(runtime, PropNameIDCache::get(runtime, "colorTransfer")))) return false;
