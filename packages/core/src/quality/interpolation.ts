@@ -3,9 +3,6 @@ export interface Point {
   y: number;
 }
 
-/** Above 100, because a score is clipped there while the curve still rises. */
-const SCORE_ASYMPTOTE = 102;
-
 /** How far a slope between two noisy trials may differ from the typical one. */
 const SLOPE_RATIO_RANGE = { min: 0.2, max: 2 };
 
@@ -15,11 +12,6 @@ export function clamp(value: number, { min, max }: { min: number; max: number })
 
 export function computeMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value) / values.length;
-}
-
-/** Unlike the score, this is nearly linear in the logarithm of the bitrate and in photo quality. */
-export function toLogDistortion(score: number): number {
-  return Math.log(SCORE_ASYMPTOTE - score);
 }
 
 /** The `x` at which a nearly straight curve through `points` reaches `targetY`. */

@@ -1,5 +1,5 @@
 import type { TimeRange, VideoPlan } from '@pare/contracts';
-import { spreadSampleTimes } from '@pare/formats';
+import { type FrameQuality, spreadSampleTimes } from '@pare/formats';
 
 import { scaleProgress } from '../pipeline/progress';
 import {
@@ -8,18 +8,24 @@ import {
   countPixels,
   MIN_VIDEO_BITS_PER_SEC,
 } from '../planning';
-import { clamp, computeMean, toLogDistortion } from './interpolation';
-import { scoreFrames } from './score-video';
+import { measureHeadroom, scaleLostPoints } from './headroom';
+import { clamp } from './interpolation';
+import { measureFrames } from './score-video';
 import type { SearchContext } from './search-types';
 
-/** The change of `toLogDistortion` per unit of log bitrate, for typical camera footage. */
-export const DISTORTION_SLOPE = -0.8;
+/** Lost points fall with this power of the bitrate, for typical camera footage. */
+export const HEADROOM_PER_LOG_BITRATE = 0.8;
 
-/** Rate control has not settled in a shorter window. */
 const WINDOW_DURATION_SEC = 2;
+/** Until rate control settles, frames score up to ten points lower than in a long encode. */
+const SETTLING_SEC = 0.8;
 const SOURCE_SEC_PER_WINDOW = 15;
 const MAX_WINDOW_COUNT = 12;
 const SAMPLES_PER_WINDOW = 6;
+const SAMPLE_TIMES_SEC = spreadSampleTimes(
+  WINDOW_DURATION_SEC - SETTLING_SEC,
+  SAMPLES_PER_WINDOW,
+).map((timeSec) => SETTLING_SEC + timeSec);
 
 export function clampBitrate(bitsPerSec: number, ceiling: VideoPlan): number {
   return Math.round(
@@ -70,23 +76,21 @@ export async function probeWindows(context: SearchContext, ceiling: VideoPlan): 
   let videoBitsPerSec = clampBitrate(estimateAutoBitrate(targetScore, bitrateFactor), ceiling);
 
   const windows = await planWindows(context, ceiling);
-  // Each window's distortion, extrapolated to 1 bit per second. They average as scores do.
-  const difficulties: number[] = [];
+  // The frames of all windows so far, as they would be at `videoBitsPerSec`.
+  let frames: FrameQuality[] = [];
   for (const [index, timeRange] of windows.entries()) {
     const plan: VideoPlan = { ...ceiling, videoBitsPerSec, timeRange, audio: { mode: 'none' } };
     const { uri } = await runner.runPlan(
       plan,
       scaleProgress(onProgress, index / windows.length, (index + 1) / windows.length),
     );
-    const timesSec = spreadSampleTimes(WINDOW_DURATION_SEC, SAMPLES_PER_WINDOW);
-    const samples = await scoreFrames(context, { plan, uri }, timesSec);
+    frames.push(...(await measureFrames(context, { plan, uri }, SAMPLE_TIMES_SEC)));
     await runner.removeFiles();
 
-    const logDistortion = toLogDistortion(computeMean(samples.map(({ score }) => score)));
-    difficulties.push(Math.exp(logDistortion - DISTORTION_SLOPE * Math.log(videoBitsPerSec)));
-    const logBitrate =
-      (toLogDistortion(targetScore) - Math.log(computeMean(difficulties))) / DISTORTION_SLOPE;
-    videoBitsPerSec = clampBitrate(Math.exp(logBitrate), ceiling);
+    const logStep = -measureHeadroom(frames, targetScore) / HEADROOM_PER_LOG_BITRATE;
+    videoBitsPerSec = clampBitrate(videoBitsPerSec * Math.exp(logStep), ceiling);
+    const lossFactor = (plan.videoBitsPerSec / videoBitsPerSec) ** HEADROOM_PER_LOG_BITRATE;
+    frames = frames.map((frame) => scaleLostPoints(frame, lossFactor));
   }
   return videoBitsPerSec;
 }

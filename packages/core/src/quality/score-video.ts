@@ -2,12 +2,18 @@ import {
   type CancellationSignal,
   type Decoder,
   type QualityReport,
-  type QualitySample,
   type SampledFrame,
   throwIfCancelled,
   type VideoPlan,
 } from '@pare/contracts';
-import { createTimeSlicer, planCrops, scoreVideoFrame, spreadSampleTimes } from '@pare/formats';
+import {
+  createTimeSlicer,
+  type FrameQuality,
+  getScore,
+  measureVideoFrame,
+  planCrops,
+  spreadSampleTimes,
+} from '@pare/formats';
 
 import { clamp } from './interpolation';
 import { createVideoReport } from './quality-report';
@@ -21,6 +27,10 @@ export interface ScoringContext {
 interface EncodedVideo {
   plan: VideoPlan;
   uri: string;
+}
+
+interface MeasuredFrame extends FrameQuality {
+  timeSec: number;
 }
 
 const CROP_COUNT = 192;
@@ -44,12 +54,12 @@ function listSourceTimes({ source, timeRange }: VideoPlan, outputTimeSec: number
   ];
 }
 
-/** Scores the output's frames at `timesSec`, against the source scaled to the output's size. */
-export async function scoreFrames(
+/** Measures the output's frames at `timesSec`, against the source scaled to the output's size. */
+export async function measureFrames(
   { decoder, sourceUri, signal }: ScoringContext,
   { plan, uri }: EncodedVideo,
   timesSec: number[],
-): Promise<QualitySample[]> {
+): Promise<MeasuredFrame[]> {
   const request = { ...planCrops(plan.displaySize, CROP_COUNT), pixelFormat: 'luma' } as const;
   // The output goes first: under a frame-rate limit, it lacks frames that the source has.
   const outputFrames = removeRepeatedFrames(
@@ -65,24 +75,35 @@ export async function scoreFrames(
   });
 
   const slicer = createTimeSlicer(signal);
-  const samples: QualitySample[] = [];
+  const frames: MeasuredFrame[] = [];
   for (const [index, { timeSec, planes }] of outputFrames.entries()) {
     if (slicer.isSliceOver()) await slicer.yieldToEventLoop();
     const neighbors = timeGroups[index].map((time) => sourceFrames[sourceTimesSec.indexOf(time)]);
     const neighborCrops = removeRepeatedFrames(neighbors).map((frame) => frame.planes);
-    samples.push({ timeSec, score: Number(scoreVideoFrame(neighborCrops, planes).toFixed(1)) });
+    frames.push({ timeSec, ...measureVideoFrame(neighborCrops, planes) });
   }
-  return samples;
+  return frames;
 }
 
-/** Scores a copy of a whole video along its length. */
+/** Measures a copy of a whole video along its length. */
+export function measureVideo(
+  context: ScoringContext,
+  video: EncodedVideo,
+): Promise<MeasuredFrame[]> {
+  const { durationSec } = video.plan.source;
+  const sampleCount = clamp(Math.ceil(durationSec / SAMPLE_INTERVAL_SEC), SAMPLE_COUNT_RANGE);
+  return measureFrames(context, video, spreadSampleTimes(durationSec, sampleCount));
+}
+
+export function summarizeFrames(frames: MeasuredFrame[]): QualityReport {
+  return createVideoReport(
+    frames.map((frame) => ({ timeSec: frame.timeSec, score: Number(getScore(frame).toFixed(1)) })),
+  );
+}
+
 export async function scoreVideo(
   context: ScoringContext,
   video: EncodedVideo,
 ): Promise<QualityReport> {
-  const { durationSec } = video.plan.source;
-  const sampleCount = clamp(Math.ceil(durationSec / SAMPLE_INTERVAL_SEC), SAMPLE_COUNT_RANGE);
-  return createVideoReport(
-    await scoreFrames(context, video, spreadSampleTimes(durationSec, sampleCount)),
-  );
+  return summarizeFrames(await measureVideo(context, video));
 }

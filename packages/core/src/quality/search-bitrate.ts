@@ -1,9 +1,15 @@
 import type { VideoPlan } from '@pare/contracts';
 
 import { scaleProgress } from '../pipeline/progress';
-import { clamp, type Point, solveForX, toLogDistortion } from './interpolation';
-import { clampBitrate, countWindows, DISTORTION_SLOPE, probeWindows } from './probe-windows';
-import { scoreVideo } from './score-video';
+import { measureHeadroom } from './headroom';
+import { clamp, type Point, solveForX } from './interpolation';
+import {
+  clampBitrate,
+  countWindows,
+  HEADROOM_PER_LOG_BITRATE,
+  probeWindows,
+} from './probe-windows';
+import { measureVideo, summarizeFrames } from './score-video';
 import type { SearchContext, SearchResult } from './search-types';
 
 /** A short clip is encoded several times to get close to the target, within this much video. */
@@ -22,18 +28,22 @@ const MIN_LOG_BITRATE_STEP = 0.02;
 const WINDOW_PROGRESS_SHARE = 0.15;
 const SINGLE_RUN_PROGRESS_SHARE = 0.9;
 
-/** The smaller of two runs that are close to the target or above it, or else the better one. */
+/** A point too few counts as much as this many points too many. */
+const SHORTFALL_WEIGHT = 2;
+
 function pickBetterRun(
   first: SearchResult,
   second: SearchResult,
   targetScore: number,
 ): SearchResult {
-  const firstScore = first.quality.meanScore;
-  const secondScore = second.quality.meanScore;
-  if (Math.min(firstScore, secondScore) >= targetScore + CLOSE_RANGE.min) {
-    return first.file.bytes <= second.file.bytes ? first : second;
+  if (first.isTargetMissed !== second.isTargetMissed) {
+    return first.isTargetMissed ? second : first;
   }
-  return firstScore >= secondScore ? first : second;
+  const measureDistance = ({ quality: { meanScore } }: SearchResult): number =>
+    Math.max(meanScore - targetScore, SHORTFALL_WEIGHT * (targetScore - meanScore));
+  const difference =
+    measureDistance(first) - measureDistance(second) || first.file.bytes - second.file.bytes;
+  return difference <= 0 ? first : second;
 }
 
 /** Encodes at the lowest bitrate, up to that of `ceiling`, whose mean score meets the target. */
@@ -61,7 +71,8 @@ export async function searchBitrate(
     const progressBefore = progress;
     progress += ((1 - progress) * SINGLE_RUN_PROGRESS_SHARE) / Math.min(2, refiningRunCount);
     const file = await runner.runPlan(plan, scaleProgress(onProgress, progressBefore, progress));
-    const quality = await scoreVideo(context, { plan, uri: file.uri });
+    const frames = await measureVideo(context, { plan, uri: file.uri });
+    const quality = summarizeFrames(frames);
     const excess = quality.meanScore - targetScore;
     const run = { file, quality, isTargetMissed: excess < -MAX_SHORTFALL };
     best = best ? pickBetterRun(best, run, targetScore) : run;
@@ -70,8 +81,8 @@ export async function searchBitrate(
     const isClose = excess >= CLOSE_RANGE.min && excess <= CLOSE_RANGE.max;
     if (isClose || (runCount >= refiningRunCount && !best.isTargetMissed)) return best;
 
-    points.push({ x: Math.log(videoBitsPerSec), y: toLogDistortion(quality.meanScore) });
-    const logBitrate = solveForX(points, toLogDistortion(targetScore), DISTORTION_SLOPE);
+    points.push({ x: Math.log(videoBitsPerSec), y: measureHeadroom(frames, targetScore) });
+    const logBitrate = solveForX(points, 0, HEADROOM_PER_LOG_BITRATE);
     videoBitsPerSec =
       runCount + 1 < maxRunCount
         ? clampBitrate(Math.exp(logBitrate), ceiling)

@@ -1,9 +1,10 @@
 import { type PhotoPlan, throwIfCancelled } from '@pare/contracts';
-import { planCrops, scoreStill } from '@pare/formats';
+import { getScore, measureStill, planCrops } from '@pare/formats';
 
 import type { EncodedFile } from '../pipeline/plan-runner';
 import { AUTO_MAX_SOURCE_SHARE, getStillBytes } from '../planning';
-import { clamp, type Point, solveForX, toLogDistortion } from './interpolation';
+import { measureHeadroom } from './headroom';
+import { clamp, type Point, solveForX } from './interpolation';
 import { createPhotoReport } from './quality-report';
 import type { SearchContext, SearchResult } from './search-types';
 
@@ -16,9 +17,10 @@ interface Trial {
 const QUALITY_RANGE = { min: 0.3, max: 1 };
 const QUALITY_STEPS_PER_UNIT = 50;
 
-const TYPICAL_PHOTO: Point = { x: 0.55, y: toLogDistortion(90) };
+const TYPICAL_QUALITY_FOR_SCORE_90 = 0.55;
+const TYPICAL_QUALITY_PER_POINT = 0.04;
 // Typical changes per unit of quality.
-const DISTORTION_SLOPE = -2;
+const HEADROOM_SLOPE = 3;
 const LOG_BYTES_SLOPE = 3;
 
 const CROP_COUNT = 256;
@@ -61,24 +63,26 @@ export async function searchPhotoQuality(
   const sourceCrops = await sampleCrops(sourceUri);
   const maxBytes = getStillBytes(plan.source) * AUTO_MAX_SOURCE_SHARE;
   const minScore = targetScore + ACCEPTED_RANGE.min;
-  const aimedDistortion = toLogDistortion(targetScore + AIMED_EXCESS);
 
-  const distortionPoints: Point[] = [];
+  const headroomPoints: Point[] = [];
   const sizePoints: Point[] = [];
-  let quality = snapQuality(solveForX([TYPICAL_PHOTO], aimedDistortion, DISTORTION_SLOPE));
+  let quality = snapQuality(
+    TYPICAL_QUALITY_FOR_SCORE_90 + (targetScore - 90) * TYPICAL_QUALITY_PER_POINT,
+  );
   let best: Trial | null = null;
   for (let trialCount = 1; ; trialCount++) {
     const file = await runner.runPlan({ ...plan, quality });
-    const score = scoreStill(sourceCrops, await sampleCrops(file.uri));
+    const frame = measureStill(sourceCrops, await sampleCrops(file.uri));
+    const score = getScore(frame);
     best = best ? pickBetterTrial(best, { file, score }, minScore, maxBytes) : { file, score };
     await runner.removeFiles(best.file);
     onProgress(trialCount / MAX_TRIAL_COUNT);
 
-    distortionPoints.push({ x: quality, y: toLogDistortion(score) });
+    headroomPoints.push({ x: quality, y: measureHeadroom([frame], targetScore + AIMED_EXCESS) });
     sizePoints.push({ x: quality, y: Math.log(file.bytes) });
     quality = snapQuality(
       Math.min(
-        solveForX(distortionPoints, aimedDistortion, DISTORTION_SLOPE),
+        solveForX(headroomPoints, 0, HEADROOM_SLOPE),
         solveForX(sizePoints, Math.log(maxBytes), LOG_BYTES_SLOPE),
       ),
     );

@@ -1,2 +1,2 @@
 export { planCrops, spreadSampleTimes } from './sampling';
-export { scoreStill, scoreVideoFrame } from './score-frame';
+export { type FrameQuality, getScore, measureStill, measureVideoFrame } from './score-frame';

@@ -7,8 +7,15 @@ import { CROP_EDGE } from './sampling';
 /** The full-range luma of the regions of one `planCrops` layout. */
 export type Crops = Uint8Array[];
 
+/** The two parts of a score. They stay apart, and unclipped, so that a search can extrapolate. */
+export interface FrameQuality {
+  /** The score of a perfect copy. Motion, which hides artifacts, lifts it above 100. */
+  losslessScore: number;
+  lostPoints: number;
+}
+
 // A least-squares fit to VMAF 0.6.1, described in docs/architecture/auto-quality.md.
-const IDENTICAL_STILL_SCORE = 98.5;
+const LOSSLESS_STILL_SCORE = 98.5;
 const POINTS_PER_DETAIL_LOSS = 208;
 const POINTS_PER_INFORMATION_LOSS = 79;
 const POINTS_PER_MOTION = 0.94;
@@ -38,35 +45,39 @@ function measureMeanDifference(first: Crops, second: Crops): number {
   return (sum / count) * VIDEO_RANGE_PER_FULL_RANGE;
 }
 
-function scoreFrame(source: Crops, output: Crops, motion: number): number {
-  const levels = decomposePair(stackCrops(source), stackCrops(output), LEVEL_COUNT);
-  const score =
-    IDENTICAL_STILL_SCORE -
-    POINTS_PER_DETAIL_LOSS * measureDetailLoss(levels) -
-    POINTS_PER_INFORMATION_LOSS * measureInformationLoss(levels[LEVEL_COUNT - 1]) +
-    POINTS_PER_MOTION * Math.min(motion, MAX_MOTION);
-  return Math.min(100, Math.max(0, score));
+/** Estimates VMAF, from 0 to 100. */
+export function getScore({ losslessScore, lostPoints }: FrameQuality): number {
+  return Math.min(100, Math.max(0, losslessScore - lostPoints));
 }
 
-/** Estimates VMAF, from 0 to 100. */
-export function scoreStill(source: Crops, output: Crops): number {
-  return scoreFrame(source, output, 0);
+export function measureStill(source: Crops, output: Crops): FrameQuality {
+  const levels = decomposePair(stackCrops(source), stackCrops(output), LEVEL_COUNT);
+  return {
+    losslessScore: LOSSLESS_STILL_SCORE,
+    lostPoints:
+      POINTS_PER_DETAIL_LOSS * measureDetailLoss(levels) +
+      POINTS_PER_INFORMATION_LOSS * measureInformationLoss(levels[LEVEL_COUNT - 1]),
+  };
 }
 
 /**
- * Estimates VMAF, from 0 to 100. `sourceFrames` are distinct neighbors in time order, and `output`
- * is held against the one that it resembles most, since a muxer may have shifted its timestamp.
- * Motion hides artifacts. It is the smaller difference to an adjacent frame, so a cut is no motion.
+ * `sourceFrames` are distinct neighbors in time order. `output` is compared with the one that it
+ * resembles most, since a muxer may have shifted its timestamp.
  */
-export function scoreVideoFrame(sourceFrames: Crops[], output: Crops): number {
+export function measureVideoFrame(sourceFrames: Crops[], output: Crops): FrameQuality {
   const differences = sourceFrames.map((frame) => measureMeanDifference(frame, output));
   const sourceIndex = differences.indexOf(Math.min(...differences));
   // An encoder can reproduce the still parts of a screen recording exactly.
-  if (differences[sourceIndex] === 0) return IDENTICAL_STILL_SCORE;
+  if (differences[sourceIndex] === 0) {
+    return { losslessScore: LOSSLESS_STILL_SCORE, lostPoints: 0 };
+  }
 
   const source = sourceFrames[sourceIndex];
   const motions = sourceFrames
     .filter((_, index) => Math.abs(index - sourceIndex) === 1)
     .map((neighbor) => measureMeanDifference(neighbor, source));
-  return scoreFrame(source, output, motions.length > 0 ? Math.min(...motions) : 0);
+  // The smaller difference, so that a cut does not count as motion.
+  const motion = motions.length > 0 ? Math.min(...motions, MAX_MOTION) : 0;
+  const { losslessScore, lostPoints } = measureStill(source, output);
+  return { losslessScore: losslessScore + POINTS_PER_MOTION * motion, lostPoints };
 }

@@ -3,10 +3,14 @@ import sharp, { type Sharp } from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { planCrops } from '../sampling';
-import { scoreStill, scoreVideoFrame } from '../score-frame';
+import { type Crops, getScore, measureStill, measureVideoFrame } from '../score-frame';
 
 const EDGE = 256;
 const RAW = { raw: { width: EDGE, height: EDGE, channels: 1 } } as const;
+
+const scoreStill = (source: Crops, output: Crops) => getScore(measureStill(source, output));
+const scoreVideoFrame = (sources: Crops[], output: Crops) =>
+  getScore(measureVideoFrame(sources, output));
 
 function drawTexture(seed = 'scene') {
   const noise = createHash('shake128', { outputLength: EDGE * EDGE })
