@@ -17,6 +17,7 @@ private fun makeJpeg(vararg segments: ByteArray) =
 
 fun main() {
     testFrameTimes()
+    testOutputTimeline()
     testZlib()
     testJpegExif()
     testFiles()
@@ -34,6 +35,57 @@ private fun testFrameTimes() {
     }
     test("the frame search stops soon after the time") {
         assertEqual(findFrameTime(generateSequence(0L) { it + 100 }, 1050), 1000L)
+    }
+}
+
+/** A picture of 10 s, whose longest frame lasts 3 s. */
+private fun makeTimeline(keepsDelay: Boolean = true) =
+    OutputTimeline(10_000_000, 3_000_000, keepsDelay)
+
+/** Passes frames as Transformer does when there is sound: with the first moved to 0. */
+private fun muxFrames(timeline: OutputTimeline, vararg timesUs: Long) =
+    timesUs.mapIndexed { index, timeUs ->
+        timeline.recordEncodedFrame(timeUs)
+        timeline.addMuxedFrame(if (index == 0) 0 else timeUs)
+    }
+
+private fun findPictureEnd(vararg timesUs: Long) =
+    makeTimeline().also { muxFrames(it, *timesUs) }.findPictureEnd()
+
+private fun testOutputTimeline() {
+    test("a picture that starts after the sound keeps its delay") {
+        assertEqual(muxFrames(makeTimeline(), 200_000, 233_333), listOf(200_000L, 233_333L))
+    }
+    test("the first frame after a cut starts at 0") {
+        assertEqual(muxFrames(makeTimeline(), 20_000, 53_333), listOf(0L, 53_333L))
+    }
+    test("a time range starts at 0 however late its first frame is") {
+        assertEqual(muxFrames(makeTimeline(keepsDelay = false), 200_000), listOf(0L))
+    }
+    test("the last of reordered frames lasts until the picture has its duration") {
+        assertEqual(findPictureEnd(200_000, 8_000_000, 4_000_000), 10_200_000L)
+    }
+    test("a truncated picture is extended by at most the longest frame") {
+        assertEqual(findPictureEnd(0, 5_000_000), 8_000_000L)
+    }
+    test("a frame after the expected end is not cut") {
+        assertEqual(findPictureEnd(0, 10_000_000), null)
+    }
+    test("a picture without frames has no end") {
+        assertEqual(findPictureEnd(), null)
+    }
+    test("sound that outlasts the picture is kept to the end of the source") {
+        val timeline = makeTimeline().apply { sourceDurationUs = 12_000_000 }
+        val results = listOf(11_999_999L, 12_000_000L).map(timeline::isAudioPadding)
+        assertEqual(results, listOf(false, true))
+    }
+    test("a header that understates the duration cuts no sound during the picture") {
+        val timeline = makeTimeline().apply { sourceDurationUs = 1_000_000 }
+        assertEqual(timeline.isAudioPadding(9_999_999), false)
+    }
+    test("no sound is cut from a source of unknown duration") {
+        val timeline = makeTimeline().apply { sourceDurationUs = Long.MIN_VALUE + 1 }
+        assertEqual(timeline.isAudioPadding(60_000_000), false)
     }
 }
 
