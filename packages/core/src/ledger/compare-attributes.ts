@@ -3,8 +3,11 @@ import { createLocation, isSameLocation } from '@pare/formats';
 
 import type { CarriedAttributes } from './ledger-record';
 
-/** Android derives an asset's date from its file, which stores whole seconds. */
-const DATE_TOLERANCE_MS = 1000;
+/**
+ * Android derives a copy's date from its file, which stores whole seconds. The original's may be a
+ * further second off, where its movie header disagrees with the date tag that the copy keeps.
+ */
+const DATE_TOLERANCE_MS = 2000;
 
 export interface AttributeComparison {
   /** What to write to the copy, or `null` if it has everything that is known of the original. */

@@ -23,6 +23,15 @@ test('a copy whose date lacks the milliseconds and that is in more albums is com
   });
 });
 
+test.each([
+  [1000, true],
+  [2000, false],
+])('a new copy that is dated %i ms before its original has its date: %s', (offsetMs, expected) => {
+  const copy = { ...ATTRIBUTES, capturedAtMs: ATTRIBUTES.capturedAtMs - offsetMs };
+  const { carried } = compareAttributes(ATTRIBUTES, copy, { ...CARRIED, capturedAtMs: null });
+  expect(carried !== null).toBe(expected);
+});
+
 test('a location that the copy has lost is written again', () => {
   expect(compareAfterChanges({}, { location: null })).toMatchObject({
     update: { location: LISBON },
