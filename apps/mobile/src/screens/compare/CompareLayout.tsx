@@ -1,11 +1,11 @@
 import { radius, spacing } from '@pare/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { PinnedContent } from '../../components/AppText';
 import { pageStyles } from '../../components/Screen';
 import { createThemedStyles } from '../../theme/theme';
 
 const MAX_SIDEBAR_WIDTH = 360;
-const LARGE_FONT_SCALE = 1.5;
 
 interface CompareLayoutProps {
   header: ReactNode;
@@ -22,22 +22,28 @@ export function CompareLayout({
   children,
 }: CompareLayoutProps): ReactElement {
   const styles = useStyles();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const sidebarWidth = Math.min(MAX_SIDEBAR_WIDTH, width / 2);
   const sidebarStyle = isLandscape && [styles.sidebar, { width: sidebarWidth }];
   const stageStyle = isLandscape
     ? [styles.landscapeStage, { right: sidebarWidth }]
-    : [styles.portraitStage, fontScale >= LARGE_FONT_SCALE && styles.shortStage];
+    : styles.portraitStage;
 
   return (
     <View style={pageStyles.fill}>
       <View style={sidebarStyle}>{header}</View>
-      <View style={[styles.stage, stageStyle]}>{stage}</View>
+      <View style={[styles.stage, stageStyle]}>
+        <PinnedContent>{stage}</PinnedContent>
+      </View>
       <ScrollView tabIndex={0} style={isLandscape ? sidebarStyle : styles.portraitPanel}>
         <View style={[pageStyles.column, styles.section]}>{children}</View>
       </ScrollView>
-      {footer && <View style={[pageStyles.column, styles.section, sidebarStyle]}>{footer}</View>}
+      {footer && (
+        <View style={[pageStyles.column, styles.section, sidebarStyle]}>
+          <PinnedContent>{footer}</PinnedContent>
+        </View>
+      )}
     </View>
   );
 }
@@ -45,7 +51,6 @@ export function CompareLayout({
 const useStyles = createThemedStyles(({ colors }) => ({
   stage: { overflow: 'hidden', backgroundColor: colors.backdrop },
   portraitStage: { flexGrow: 1, flexBasis: '40%', marginTop: spacing.sm },
-  shortStage: { flexBasis: '28%' },
   landscapeStage: {
     position: 'absolute',
     top: spacing.xs,

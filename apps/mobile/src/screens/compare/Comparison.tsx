@@ -28,6 +28,7 @@ export function Comparison({ item, isDecided, footer }: ComparisonProps): ReactE
   const [stageSize, setStageSize] = useState<Size | null>(null);
   const { uris, download, failure, reportError, retryOpen } = useMediaFiles(item);
   const playback = usePlayback({ item, uris, isSuspended: isDecided, onError: reportError });
+  const isFailureShown = failure !== null && !isDecided;
 
   function selectMode(nextMode: ViewMode): void {
     setMode(nextMode);
@@ -44,7 +45,7 @@ export function Comparison({ item, isDecided, footer }: ComparisonProps): ReactE
   }
 
   function renderStage(): ReactElement {
-    if (failure !== null && !isDecided) {
+    if (isFailureShown) {
       return <StageFailure failure={failure} onRetry={retryOpen} />;
     }
     if (uris === null || stageSize === null) {
@@ -72,14 +73,18 @@ export function Comparison({ item, isDecided, footer }: ComparisonProps): ReactE
       }
       footer={footer}
     >
-      <SegmentedControl
-        label={t('modeLabel')}
-        options={VIEW_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
-        value={mode}
-        onChange={selectMode}
-      />
-      {playback && <PlaybackControls playback={playback} quality={item.report.quality} />}
       <CopyWarnings item={item} />
+      {!isFailureShown && (
+        <>
+          <SegmentedControl
+            label={t('modeLabel')}
+            options={VIEW_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+            value={mode}
+            onChange={selectMode}
+          />
+          {playback && <PlaybackControls playback={playback} quality={item.report.quality} />}
+        </>
+      )}
       <SummaryCard item={item} />
     </CompareLayout>
   );

@@ -115,14 +115,21 @@ describe('PlayerSync', () => {
     expectBothAt(positions, 12);
   });
 
-  it('does not interrupt playback for a drift of one frame', async () => {
-    const { sync, getState } = await playUntil({ original: 12, copy: 11.97 });
+  it.each([
+    [11.94, 1.1],
+    [12.01, 1],
+    [12.06, 0.9],
+  ])(
+    'plays an original at %d s at rate %d when the copy is at 12 s',
+    async (original, originalRate) => {
+      const { sync, getState } = await playUntil({ original, copy: 12 });
 
-    sync.handleProgress();
-    await flushPromises();
+      sync.handleProgress();
+      await flushPromises();
 
-    expect(getState().isRunning).toBe(true);
-  });
+      expect(getState()).toMatchObject({ isRunning: true, originalRate });
+    },
+  );
 
   it('pauses on a frame that the copy has', async () => {
     const { sync, finishSeeks, positions, getState } = await playUntil({

@@ -141,5 +141,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   sound: { minHeight: sizes.touchTarget, gap: spacing.xs, paddingHorizontal: spacing.md },
   position: { flexGrow: 1, alignItems: 'center' },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

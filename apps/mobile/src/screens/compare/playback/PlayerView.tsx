@@ -13,6 +13,7 @@ interface PlayerViewProps {
   session: ClipSession;
   isPaused: boolean;
   isMuted: boolean;
+  rate: number;
   placement: Placement;
   onError: (error: unknown) => void;
 }
@@ -22,6 +23,7 @@ export function PlayerView({
   session,
   isPaused,
   isMuted,
+  rate,
   placement,
   onError,
 }: PlayerViewProps): ReactElement {
@@ -34,6 +36,7 @@ export function PlayerView({
         source={source}
         paused={isPaused}
         muted={isMuted}
+        rate={rate}
         resizeMode="stretch"
         // Android cannot clip or scale a SurfaceView.
         viewType={ViewType.TEXTURE}

@@ -1,14 +1,15 @@
 import type { QualityReport } from '@pare/contracts';
-import { radius, spacing, type Tone } from '@pare/design-tokens';
+import { spacing, type Tone } from '@pare/design-tokens';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles, useTheme } from '../../../theme/theme';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { useTheme } from '../../../theme/theme';
 import { listScoreSegments } from './clip-range';
 
 /** On VMAF's scale, 80 is "good" and 60 is "fair". */
 const GOOD_SCORE = 80;
 const FAIR_SCORE = 60;
-const MARKER_SIZE = 12;
+const MARKER_SIZE = 10;
 
 function getScoreTone(score: number): Tone {
   if (score >= GOOD_SCORE) return 'saving';
@@ -16,7 +17,7 @@ function getScoreTone(score: number): Tone {
 }
 
 export function WeakestMarker(): ReactElement {
-  return <View style={useStyles().marker} />;
+  return <Icon name="triangle" size={MARKER_SIZE} />;
 }
 
 interface ScoreBarProps {
@@ -26,7 +27,6 @@ interface ScoreBarProps {
 
 /** The copy's scores along the filmstrip. `SummaryCard` gives the same in words. */
 export function ScoreBar({ quality, videoDurationSec }: ScoreBarProps): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { samples, weakestTimeSec } = quality;
   return (
@@ -35,10 +35,13 @@ export function ScoreBar({ quality, videoDurationSec }: ScoreBarProps): ReactEle
         {listScoreSegments(samples, videoDurationSec).map(({ score, durationSec }, index) => (
           <View
             key={index}
-            style={{
-              width: `${(100 * durationSec) / videoDurationSec}%`,
-              backgroundColor: colors[getScoreTone(score)],
-            }}
+            style={[
+              styles.segment,
+              {
+                flex: (100 * durationSec) / videoDurationSec,
+                backgroundColor: colors[getScoreTone(score)],
+              },
+            ]}
           />
         ))}
       </View>
@@ -53,16 +56,9 @@ export function ScoreBar({ quality, videoDurationSec }: ScoreBarProps): ReactEle
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  container: { height: MARKER_SIZE, justifyContent: 'center', marginTop: spacing.xxs },
-  bar: { height: spacing.xs, flexDirection: 'row', overflow: 'hidden', borderRadius: radius.pill },
-  markerAnchor: { position: 'absolute', marginLeft: -MARKER_SIZE / 2 },
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.page,
-    backgroundColor: colors.ink,
-  },
-}));
+const styles = StyleSheet.create({
+  container: { marginTop: spacing.xs, paddingBottom: MARKER_SIZE },
+  bar: { height: spacing.xs, flexDirection: 'row', gap: 1 },
+  segment: { borderRadius: spacing.xxs },
+  markerAnchor: { position: 'absolute', top: spacing.xs, marginLeft: -MARKER_SIZE / 2 },
+});

@@ -7,7 +7,11 @@ import { findNextFrame, findPreviousFrame, type FrameProbe } from './frame-searc
 
 /** Times aim this far into a frame: past any rounding of timestamps, yet inside it at 240 fps. */
 const FRAME_INSET_SEC = 0.003;
-const MAX_DRIFT_SEC = 0.07;
+/** A smaller drift is corrected through the playback rate, a larger one by a seek. */
+const MAX_DRIFT_SEC = 0.2;
+const RATE_STEP = 0.05;
+/** Gentle enough not to oscillate on Android, where a new rate waits for the buffered audio. */
+const DRIFT_PER_RATE_STEP_SEC = 0.03;
 /** A phone that cannot keep two players together must still get through the clip. */
 const MIN_ALIGNMENT_INTERVAL_SEC = 1;
 
@@ -18,12 +22,15 @@ export interface SyncState {
   isRunning: boolean;
   /** While paused, a time at which both files show the same frame. */
   pausedTimeSec: number | null;
+  /** Changes only while running, because on iOS a change of rate can start a paused player. */
+  originalRate: number;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
   isReady: false,
   isRunning: false,
   pausedTimeSec: null,
+  originalRate: 1,
 };
 
 export interface SyncOptions {
@@ -101,6 +108,8 @@ export class PlayerSync {
         await this.startPlayers(this.firstSec);
       } else if (canAlign && Math.abs(original - copy) > MAX_DRIFT_SEC) {
         await this.startPlayers(leadingSec);
+      } else {
+        this.adjustRate(copy - original);
       }
     });
   }
@@ -110,6 +119,14 @@ export class PlayerSync {
     if (this.state.isRunning) {
       this.setState({ isRunning: false });
       this.enqueueOperation(() => this.startPlayers(this.firstSec));
+    }
+  }
+
+  private adjustRate(originalLagSec: number): void {
+    const lagSec = clamp(originalLagSec, -MAX_DRIFT_SEC, MAX_DRIFT_SEC);
+    const originalRate = 1 + Math.round(lagSec / DRIFT_PER_RATE_STEP_SEC) * RATE_STEP;
+    if (originalRate !== this.state.originalRate) {
+      this.setState({ originalRate });
     }
   }
 

@@ -77,6 +77,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
     backgroundColor: colors.scrim,
   },
   original: { left: spacing.sm },

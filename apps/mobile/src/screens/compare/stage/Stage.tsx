@@ -66,6 +66,7 @@ export function Stage({ size, mode, report, uris, playback, onError }: StageProp
             session={playback.session}
             isPaused={!playback.isRunning}
             isMuted={playback.audibleSide !== side}
+            rate={side === 'original' ? playback.originalRate : 1}
             placement={getPlacement(fileSizes[side], null, fileSizes[side], layout)}
             onError={onError}
           />

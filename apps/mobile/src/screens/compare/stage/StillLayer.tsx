@@ -23,6 +23,8 @@ export function StillLayer({ side, source, state, isHidden }: StillLayerProps): 
         testID={pair === visiblePair ? `${side}-still` : undefined}
         source={{ uri: still.uri }}
         resizeMode="stretch"
+        // Android would downsample a still as large as a tablet's screen.
+        resizeMethod="none"
         // Android would fade each side in from the moment that it has loaded.
         fadeDuration={0}
         onLoad={() => markLoaded(still.uri)}

@@ -1,7 +1,7 @@
 import { radius, sizes, spacing } from '@pare/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
@@ -115,6 +115,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: 0,
     right: 0,
     borderRadius: radius.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
     backgroundColor: colors.scrim,
   },
   button: {
