@@ -61,6 +61,24 @@ describe('the Library', () => {
       .toEqual([expect.stringMatching(/^Harbour, Photo/)]);
   });
 
+  it('stays on the same photo in the viewer after zooming into it', async () => {
+    const { app, page, sandbox, launchApp } = await openPreview();
+    await addPhoto(sandbox, 'Garden');
+    await addPhoto(sandbox, 'Harbour');
+    await launchApp();
+    await app.selectItems(['Garden', 'Harbour']);
+    await app.tapButton('View selected items');
+    await app.tapButton('Previous item');
+    await app.getControl('heading', 'Garden').waitFor();
+
+    await app.tapButton('Zoom');
+    await app.tapButton('Zoom in');
+    await app.waitForText(/^2(\.0)?×$/);
+    await app.tapButton('Show controls');
+
+    expect(await page.getByRole('heading').last().innerText()).toBe('Garden');
+  });
+
   it('plays a cloud-only video in the viewer, and removes the download afterwards', async () => {
     const { app, page, sandbox, launchApp } = await openPreview();
     await addVideo(sandbox, 'Waves', { isCloudOnly: true });

@@ -127,6 +127,18 @@ describe('a goal', () => {
     expect(app.engine.spacePlanner.getGoal()?.step).toBe('review');
   });
 
+  it('counts the saved copies against the free space', async () => {
+    const { app, library } = await launchApp({ freeBytes: GB });
+    library.addAsset(CLIP);
+
+    await startGoal(app, MB);
+    await app.queues.waitUntilIdle();
+
+    await expect
+      .poll(() => app.engine.spacePlanner.getFreeBytes(), { timeout: 30_000 })
+      .toBe(GB - library.listSavedCopies()[0].bytes);
+  });
+
   it('deletes nothing by itself', async () => {
     const { app, library } = await launchApp();
     library.addAsset(CLIP);

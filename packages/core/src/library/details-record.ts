@@ -13,8 +13,8 @@ const recordSchema = v.tuple([
   v.number(),
   v.boolean(),
   v.boolean(),
+  v.boolean(),
   v.pipe(v.string(), v.regex(FLAG_CODE_PATTERN)),
-  v.optional(v.boolean(), false),
 ]);
 
 export type DetailsRecord = v.InferOutput<typeof recordSchema>;
@@ -33,13 +33,13 @@ export function encodeRecord(details: AssetDetails, modifiedAtMs: number): Detai
     details.bytes,
     details.isCloudOnly,
     details.isFavorite,
-    encodeFlags(details.flags),
     details.representsBurst ?? false,
+    encodeFlags(details.flags),
   ];
 }
 
 export function decodeRecord(record: DetailsRecord): AssetDetails {
-  const [id, , kind, fileName, bytes, isCloudOnly, isFavorite, flagCode, representsBurst] = record;
+  const [id, , kind, fileName, bytes, isCloudOnly, isFavorite, representsBurst, flagCode] = record;
   const flags = decodeFlags(flagCode);
   return { id, kind, fileName, bytes, isCloudOnly, isFavorite, representsBurst, flags };
 }

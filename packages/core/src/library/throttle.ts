@@ -15,14 +15,15 @@ export interface Throttle {
 export function createThrottle(task: () => Promise<void> | void, minDelayMs: number): Throttle {
   let timerId: ReturnType<typeof setTimeout> | undefined;
   let latestRun = Promise.resolve();
-  let delayMs = minDelayMs;
+  let nextRunMs = 0;
   let isScheduled = false;
   let isQueued = false;
   let isRunning = false;
   let isDisposed = false;
 
   function startTimer(): void {
-    if (isScheduled && !isRunning && !isDisposed) timerId = setTimeout(runNow, delayMs);
+    if (!isScheduled || isRunning || isDisposed) return;
+    timerId = setTimeout(runNow, Math.max(minDelayMs, nextRunMs - performance.now()));
   }
 
   async function runTask(): Promise<void> {
@@ -31,7 +32,8 @@ export function createThrottle(task: () => Promise<void> | void, minDelayMs: num
     isRunning = true;
     const startMs = performance.now();
     await task();
-    delayMs = Math.max(minDelayMs, (performance.now() - startMs) * DELAY_PER_RUN_TIME);
+    const endMs = performance.now();
+    nextRunMs = endMs + (endMs - startMs) * DELAY_PER_RUN_TIME;
     isRunning = false;
     startTimer();
   }

@@ -55,7 +55,7 @@ export function createSpacePlanner(
   async function updateSurvey(): Promise<void> {
     try {
       survey = await surveyLibrary(settings.getDefaultPreset(), controller.signal);
-      emitter.emit();
+      await measureFreeSpace();
     } catch (error) {
       if (controller.signal.aborted) return;
       log.recordEvent('survey-failed', { code: getErrorCode(error) });
@@ -86,7 +86,6 @@ export function createSpacePlanner(
 
   /** Cached details do not show that an item has since moved to the cloud, or that it is HDR. */
   async function selectRoundAssetIds(request: SpaceRequest): Promise<string[]> {
-    await measureFreeSpace();
     for (let pass = 0; ; pass++) {
       await surveyTask.runNow();
       const round = (survey && createPlan(request, survey, freeBytes).rounds[0]) ?? [];

@@ -1,6 +1,6 @@
 import { sizes, spacing } from '@pare/design-tokens';
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -13,9 +13,15 @@ interface AmountCardProps {
   amounts: readonly number[];
   selectedIndex: number;
   onChange: (bytes: number) => void;
+  children: ReactNode;
 }
 
-export function AmountCard({ amounts, selectedIndex, onChange }: AmountCardProps): ReactElement {
+export function AmountCard({
+  amounts,
+  selectedIndex,
+  onChange,
+  children,
+}: AmountCardProps): ReactElement {
   const { t } = useTranslation('freeSpace');
   const { colors } = useTheme();
   const lastIndex = amounts.length - 1;
@@ -31,8 +37,10 @@ export function AmountCard({ amounts, selectedIndex, onChange }: AmountCardProps
           onPress={() => onChange(amounts[selectedIndex - 1])}
         />
         <View aria-live="polite" style={styles.amount}>
-          <AppText variant="largeTitle">{amountText}</AppText>
-          <AppText variant="caption" color="muted" style={styles.caption}>
+          <AppText variant="largeTitle" style={styles.text}>
+            {amountText}
+          </AppText>
+          <AppText variant="caption" color="muted" style={styles.text}>
             {t(selectedIndex === lastIndex ? 'amount.everything' : 'amount.outOf', {
               size: formatBytes(amounts[lastIndex]),
             })}
@@ -61,14 +69,15 @@ export function AmountCard({ amounts, selectedIndex, onChange }: AmountCardProps
           style={styles.slider}
         />
       )}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  card: { gap: spacing.sm },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   amount: { flex: 1, alignItems: 'center' },
-  caption: { textAlign: 'center' },
-  slider: { height: sizes.touchTarget, marginBottom: -spacing.sm },
+  text: { textAlign: 'center' },
+  slider: { height: sizes.touchTarget, marginVertical: -spacing.xs },
 });

@@ -1,20 +1,36 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadingState } from '../../components/EmptyState';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { HeaderCard } from '../../components/HeaderCard';
 import { Screen } from '../../components/Screen';
-import { getRuntime, useEngineState } from '../../stores/engine-store';
+import { getEngine, getRuntime, useEngineState } from '../../stores/engine-store';
 import { runAction } from '../../stores/toast-store';
 import { formatBytes } from '../../utils/format';
 import { GoalView } from './GoalView';
 import { PlanView } from './PlanView';
 
 function FreeSpaceContent(): ReactElement {
-  const { t } = useTranslation('freeSpace');
+  const { t } = useTranslation(['freeSpace', 'library', 'common']);
+  const error = useEngineState((engine) => engine.libraryIndex.getStatus().error);
   const goal = useEngineState((engine) => engine.spacePlanner.getGoal());
   const survey = useEngineState((engine) => engine.spacePlanner.getSurvey());
   if (goal) {
     return <GoalView goal={goal} survey={survey} />;
+  }
+  if (error) {
+    const retryAction = {
+      label: t('common:actions.tryAgain'),
+      onPress: () => runAction(getEngine().spacePlanner.load()),
+    };
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('library:failure.title')}
+        message={t(`common:errors.${error}`)}
+        action={retryAction}
+      />
+    );
   }
   if (survey && (survey.isComplete || survey.savingBytes > 0)) {
     return <PlanView survey={survey} />;

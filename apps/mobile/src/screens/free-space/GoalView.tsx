@@ -1,12 +1,13 @@
 import type { SpaceGoal, SpaceSurvey } from '@pare/contracts';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AppButton, ButtonRow } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
+import { FooterCard } from '../../components/FooterCard';
 import { pageStyles } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/routes';
 import { getEngine, useEngineState } from '../../stores/engine-store';
@@ -113,7 +114,7 @@ export function GoalView({ goal, survey }: GoalViewProps): ReactElement {
           </>
         )}
       </ScrollView>
-      <View style={pageStyles.column}>
+      <FooterCard>
         <ButtonRow>
           {!isOver && (
             <AppButton
@@ -124,7 +125,7 @@ export function GoalView({ goal, survey }: GoalViewProps): ReactElement {
           )}
           <AppButton {...actions[isOver ? 'done' : step]} />
         </ButtonRow>
-      </View>
+      </FooterCard>
       {isAskingToStop && (
         <ConfirmSheet
           title={t('stop.title')}

@@ -3,9 +3,11 @@ import { spacing } from '@pare/design-tokens';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { AppButton } from '../../components/AppButton';
 import { Banner } from '../../components/Banner';
 import { CardSegment, RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FooterCard } from '../../components/FooterCard';
 import { pageStyles } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -16,15 +18,17 @@ import { getPresetName } from '../../utils/get-preset-name';
 import { findAmountIndex, listAmountOptions } from './amount-options';
 import { AmountCard } from './AmountCard';
 import { CandidateRow } from './CandidateRow';
-import { PlanFooter } from './PlanFooter';
 import { PlanNotices } from './PlanNotices';
+import { PlanSummary } from './PlanSummary';
 import { getSavingBytes, UsageChart } from './UsageChart';
+import { useStartRound } from './use-start-round';
 
 export function PlanView({ survey }: { survey: SpaceSurvey }): ReactElement {
   const { t } = useTranslation('freeSpace');
   const freeBytes = useEngineState((engine) => engine.spacePlanner.getFreeBytes());
   const [chosenBytes, setChosenBytes] = useState<number | null>(null);
   const [includeFavorites, setIncludeFavorites] = useState(false);
+  const [isStarting, startRound] = useStartRound();
   const maxBytes = getSavingBytes(survey, includeFavorites);
   const amounts = listAmountOptions(maxBytes);
   const amountIndex = findAmountIndex(amounts, chosenBytes);
@@ -53,7 +57,9 @@ export function PlanView({ survey }: { survey: SpaceSurvey }): ReactElement {
       {maxBytes > 0 ? (
         <>
           <SectionLabel>{t('amount.title')}</SectionLabel>
-          <AmountCard amounts={amounts} selectedIndex={amountIndex} onChange={setChosenBytes} />
+          <AmountCard amounts={amounts} selectedIndex={amountIndex} onChange={setChosenBytes}>
+            {candidates.length > 0 && <PlanSummary plan={plan} />}
+          </AmountCard>
         </>
       ) : (
         <EmptyState
@@ -97,11 +103,18 @@ export function PlanView({ survey }: { survey: SpaceSurvey }): ReactElement {
         contentContainerStyle={pageStyles.listContent}
       />
       {maxBytes > 0 && (
-        <PlanFooter
-          request={{ targetBytes, includeFavorites }}
-          plan={plan}
-          itemCount={candidates.length}
-        />
+        <FooterCard>
+          <AppButton
+            label={t(plan.rounds.length > 1 ? 'actions.startRound' : 'actions.start', {
+              number: 1,
+            })}
+            isDisabled={candidates.length === 0}
+            isBusy={isStarting}
+            onPress={() =>
+              startRound(getEngine().spacePlanner.startGoal({ targetBytes, includeFavorites }))
+            }
+          />
+        </FooterCard>
       )}
     </>
   );

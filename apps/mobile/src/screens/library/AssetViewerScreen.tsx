@@ -1,9 +1,10 @@
+import type { LibraryItem } from '@pare/contracts';
 import { spacing } from '@pare/design-tokens';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
-import { Card } from '../../components/Card';
+import { FooterCard } from '../../components/FooterCard';
 import { HeaderCard } from '../../components/HeaderCard';
 import { IconButton } from '../../components/IconButton';
 import { pageStyles, Screen } from '../../components/Screen';
@@ -12,19 +13,28 @@ import { setAssetsSelected, useIsSelected } from '../../stores/selection-store';
 import { formatDate, formatFileName } from '../../utils/format';
 import { useItemState } from './use-item-state';
 import { ViewerDetails } from './ViewerDetails';
-import { ViewerPage } from './ViewerPage';
+import { ViewerPager } from './ViewerPager';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
-export function AssetViewerScreen({ route }: ScreenProps<'AssetViewer'>): ReactElement {
+function isLocalPhoto({ asset, details }: LibraryItem): boolean {
+  return asset.kind !== 'video' && asset.width * asset.height > 0 && !details?.isCloudOnly;
+}
+
+export function AssetViewerScreen({ navigation, route }: ScreenProps<'AssetViewer'>): ReactElement {
   const { t } = useTranslation('library');
   const { assetIds, initialIndex } = route.params;
   const pagerRef = useRef<FlatList<string>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
-  const [{ width, height }, setPageSize] = useState({ width: 0, height: 0 });
+  const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const [isExpanded, setIsExpanded] = useState(false);
   const assetId = assetIds[pageIndex];
   const state = useItemState(assetId);
   const isSelected = useIsSelected(assetId);
+  const canZoom = state !== null && isLocalPhoto(state.item);
+  const isZoomed = isExpanded && canZoom;
   const lastIndex = assetIds.length - 1;
+  // A plan picks its own items, so a tick there would suggest a choice that it does not make.
+  const canSelect = !navigation.getState().routes.some(({ name }) => name === 'FreeSpace');
 
   function showPage(index: number): void {
     pagerRef.current?.scrollToIndex({ index, animated: false });
@@ -36,8 +46,8 @@ export function AssetViewerScreen({ route }: ScreenProps<'AssetViewer'>): ReactE
         <HeaderCard
           trailing={
             <IconButton
-              icon="fullscreen"
-              label={t('viewer.hideControls')}
+              icon={canZoom ? 'magnify-plus-outline' : 'fullscreen'}
+              label={t(canZoom ? 'viewer.zoom' : 'viewer.hideControls')}
               onPress={() => setIsExpanded(true)}
             />
           }
@@ -50,33 +60,14 @@ export function AssetViewerScreen({ route }: ScreenProps<'AssetViewer'>): ReactE
         />
       )}
       <View onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)} style={styles.stage}>
-        {width > 0 && (
-          <FlatList
-            // After a rotation, the old scroll offset would lie on another page.
-            key={width}
+        {isZoomed && <ZoomablePhoto asset={state.item.asset} stageSize={pageSize} />}
+        {!isZoomed && pageSize.width > 0 && (
+          <ViewerPager
             ref={pagerRef}
-            horizontal
-            pagingEnabled
-            tabIndex={0}
-            data={assetIds}
-            extraData={pageIndex}
-            keyExtractor={(id) => id}
-            initialScrollIndex={pageIndex}
-            initialNumToRender={1}
-            windowSize={3}
-            getItemLayout={(_ids, index) => ({ length: width, offset: width * index, index })}
-            onScroll={({ nativeEvent }) =>
-              setPageIndex(
-                Math.min(Math.max(Math.round(nativeEvent.contentOffset.x / width), 0), lastIndex),
-              )
-            }
-            scrollEventThrottle={16}
-            showsHorizontalScrollIndicator={false}
-            renderItem={({ item: id }) => (
-              <View style={{ width, height }}>
-                <ViewerPage assetId={id} isActive={id === assetId} />
-              </View>
-            )}
+            assetIds={assetIds}
+            pageIndex={pageIndex}
+            pageSize={pageSize}
+            onPageChange={setPageIndex}
           />
         )}
         {isExpanded && (
@@ -91,35 +82,35 @@ export function AssetViewerScreen({ route }: ScreenProps<'AssetViewer'>): ReactE
         )}
       </View>
       {!isExpanded && (
-        <View style={pageStyles.column}>
-          <Card style={styles.footer}>
-            {state && <ViewerDetails {...state} />}
-            <View style={styles.actions}>
-              <IconButton
-                isFilled
-                icon="chevron-left"
-                label={t('viewer.previous')}
-                isDisabled={pageIndex === 0}
-                onPress={() => showPage(pageIndex - 1)}
-              />
-              <View style={pageStyles.fill}>
+        <FooterCard>
+          {state && <ViewerDetails {...state} />}
+          <View style={styles.actions}>
+            <IconButton
+              isFilled
+              icon="chevron-left"
+              label={t('viewer.previous')}
+              isDisabled={pageIndex === 0}
+              onPress={() => showPage(pageIndex - 1)}
+            />
+            <View style={pageStyles.fill}>
+              {canSelect && (
                 <AppButton
                   variant={isSelected ? 'secondary' : 'primary'}
                   label={t(isSelected ? 'viewer.deselect' : 'viewer.select')}
                   isDisabled={state === null}
                   onPress={() => setAssetsSelected([assetId], !isSelected)}
                 />
-              </View>
-              <IconButton
-                isFilled
-                icon="chevron-right"
-                label={t('viewer.next')}
-                isDisabled={pageIndex === lastIndex}
-                onPress={() => showPage(pageIndex + 1)}
-              />
+              )}
             </View>
-          </Card>
-        </View>
+            <IconButton
+              isFilled
+              icon="chevron-right"
+              label={t('viewer.next')}
+              isDisabled={pageIndex === lastIndex}
+              onPress={() => showPage(pageIndex + 1)}
+            />
+          </View>
+        </FooterCard>
       )}
     </Screen>
   );
@@ -128,6 +119,5 @@ export function AssetViewerScreen({ route }: ScreenProps<'AssetViewer'>): ReactE
 const styles = StyleSheet.create({
   stage: { flex: 1, marginVertical: spacing.md },
   collapseButton: { position: 'absolute', top: 0, right: spacing.xl },
-  footer: { padding: spacing.md },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

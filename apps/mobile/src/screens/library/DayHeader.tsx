@@ -5,12 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { pageStyles } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
 import { setAssetsSelected, useSelectionStore } from '../../stores/selection-store';
 import { createThemedStyles } from '../../theme/theme';
 import { describeDay } from './describe-day';
 import type { GridViewport } from './grid-viewport';
+
+/** Above this, the date needs the width, and an icon stands for the action. */
+const MAX_FONT_SCALE_FOR_ACTION_TEXT = 1.3;
 
 /** The list needs each row's height in advance. This one has room for two lines of any size. */
 export function useDayHeaderHeight(): number {
@@ -25,6 +29,7 @@ interface DayHeaderProps {
 export const DayHeader = memo(function DayHeader({ view, section }: DayHeaderProps): ReactElement {
   const { t } = useTranslation('library');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const height = useDayHeaderHeight();
   const assetIds = useMemo(
     () => view.assetIds.slice(section.startIndex, section.startIndex + section.assetCount),
@@ -46,9 +51,17 @@ export const DayHeader = memo(function DayHeader({ view, section }: DayHeaderPro
         onPress={() => setAssetsSelected(assetIds, !isSelected)}
         style={styles.action}
       >
-        <AppText variant="control" color="action" style={styles.actionText}>
-          {action}
-        </AppText>
+        {fontScale > MAX_FONT_SCALE_FOR_ACTION_TEXT ? (
+          <Icon
+            name={isSelected ? 'check-circle' : 'check-circle-outline'}
+            size={32}
+            color="action"
+          />
+        ) : (
+          <AppText variant="control" color="action">
+            {action}
+          </AppText>
+        )}
       </Touchable>
     </View>
   );
@@ -87,9 +100,8 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     alignSelf: 'stretch',
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
-    maxWidth: '42%',
+    alignItems: 'flex-end',
   },
-  actionText: { textAlign: 'right' },
   stickyColumn: { position: 'absolute', top: 0, paddingHorizontal: spacing.sm },
   stickyCard: {
     paddingHorizontal: spacing.sm,

@@ -53,7 +53,6 @@ export const GridCell = memo(function GridCell({
       onLongPress={() => onOpen(assetId)}
       style={styles.cell}
     >
-      <Icon name="image-outline" size={28} color="outline" />
       <Image
         aria-hidden
         source={{ uri: asset.thumbnailUri }}

@@ -30,9 +30,12 @@ export function LibraryScreen({ isActive }: { isActive: boolean }): ReactElement
   }
 
   useEffect(() => {
-    const { libraryIndex, spacePlanner } = getEngine();
-    runAction(Promise.all([libraryIndex.load(), spacePlanner.load()]));
-  }, []);
+    // On a return to the tab, this shows what was saved or deleted without the usual delay.
+    if (isActive) {
+      const { libraryIndex, spacePlanner } = getEngine();
+      runAction(Promise.all([libraryIndex.load(), spacePlanner.load()]));
+    }
+  }, [isActive]);
 
   useEffect(() => {
     if (view?.isComplete) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { AppButton } from '../../components/AppButton';
+import { PinnedContent } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { pageStyles } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/routes';
@@ -31,10 +32,12 @@ export function SelectionBar(): ReactElement | null {
     <View style={[pageStyles.column, styles.bar]}>
       <IconButton isFilled icon="close" label={t('selection.clear')} onPress={clearSelection} />
       <View style={pageStyles.fill}>
-        <AppButton
-          label={t(labelKey, { total: assetCount, size: formatBytes(totalBytes) })}
-          onPress={() => navigation.navigate('CompressSettings', { assetIds })}
-        />
+        <PinnedContent>
+          <AppButton
+            label={t(labelKey, { total: assetCount, size: formatBytes(totalBytes) })}
+            onPress={() => navigation.navigate('CompressSettings', { assetIds })}
+          />
+        </PinnedContent>
       </View>
       <IconButton
         isFilled

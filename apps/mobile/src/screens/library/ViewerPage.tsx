@@ -60,13 +60,7 @@ function FullMedia({ asset, isRequested, onRetry }: FullMediaProps): ReactElemen
         style={styles.player}
       />
     ) : (
-      <Image
-        testID="viewer-still"
-        aria-hidden
-        source={{ uri }}
-        resizeMode="contain"
-        style={StyleSheet.absoluteFill}
-      />
+      <Image aria-hidden source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
     );
   }
   if (!isRequested) {
@@ -125,7 +119,7 @@ export function ViewerPage({
   const item = useEngineState((engine) => engine.libraryIndex.getItem(assetId));
   return (
     <View style={styles.page}>
-      <Icon name="image-outline" size={48} color="outline" />
+      {!item && <Icon name="image-off-outline" size={48} color="muted" />}
       {item && (
         <Image
           aria-hidden

@@ -2,13 +2,15 @@ import { type Decoder, type ErrorCode, getErrorCode } from '@pare/contracts';
 import { useEffect, useState } from 'react';
 import { getRuntime } from '../../stores/engine-store';
 
-/** Sharp on any phone or tablet, in either orientation. */
-const STILL_MAX_SIZE = { width: 2400, height: 2400 };
+/** Sharp on a phone or a tablet when the whole picture is shown. */
+const FITTED_MAX_SIZE = { width: 2400, height: 2400 };
+/** Every pixel of a 12 MP photo, in about 50 MB of memory. */
+const DETAIL_MAX_SIZE = { width: 4096, height: 4096 };
 
 interface MediaRequest {
   assetId: string;
-  /** `poster` is a video's first frame. */
-  type: 'photo' | 'poster' | 'clip';
+  /** `poster` is a video's first frame, and `detail` a photo to zoom into. */
+  type: 'photo' | 'detail' | 'poster' | 'clip';
   durationSec: number;
   allowDownload: boolean;
 }
@@ -30,7 +32,7 @@ function decodeMedia(
         uri,
         timeSec: type === 'poster' ? 0 : null,
         region: null,
-        maxSize: STILL_MAX_SIZE,
+        maxSize: type === 'detail' ? DETAIL_MAX_SIZE : FITTED_MAX_SIZE,
       });
 }
 
