@@ -21,3 +21,13 @@ export async function withFileSource<Result>(
     await handle.close();
   }
 }
+
+/** Overwrites part of an existing file. */
+export async function writeFileRange(
+  filePath: string,
+  offset: number,
+  bytes: Uint8Array,
+): Promise<void> {
+  const handle = await open(filePath, 'r+');
+  await handle.write(bytes, 0, bytes.length, offset).finally(() => handle.close());
+}

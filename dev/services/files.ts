@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { open, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { getErrorMessage, PareError, type Files } from '@pare/contracts';
-import { withFileSource } from './file-source';
+import { withFileSource, writeFileRange } from './file-source';
 import type { SandboxPaths } from './sandbox-paths';
 import type { SystemModel } from './system/system-model';
 
@@ -38,10 +38,8 @@ export function createFiles(paths: SandboxPaths, system: SystemModel): Files {
       await writeFile(filePath, bytes);
       system.notifyChange();
     },
-    async writeAt(workPath, offset, bytes) {
-      const handle = await open(paths.getWorkFilePath(workPath), 'r+');
-      await handle.write(bytes, 0, bytes.length, offset).finally(() => handle.close());
-    },
+    writeAt: (workPath, offset, bytes) =>
+      writeFileRange(paths.getWorkFilePath(workPath), offset, bytes),
     async remove(workPath) {
       await rm(paths.getWorkFilePath(workPath), { force: true });
       system.notifyChange();

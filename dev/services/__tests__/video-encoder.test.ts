@@ -116,6 +116,14 @@ describe('the video encoder', () => {
     expect(tags['com.apple.quicktime.content.identifier']).toBeUndefined();
   });
 
+  it('writes the capture date into the movie header once', async () => {
+    const sourcePath = await generateVideo(createTemporaryPath('dated.mp4'), {
+      outputArguments: ['-metadata', 'creation_time=2019-05-04T08:00:00Z'],
+    });
+    const { tags } = await probeVideo(await encodeFile(sourcePath));
+    expect(tags.creation_time).toBe('2019-05-04T08:00:00.000000Z');
+  });
+
   it('rejects with not-enough-space, leaving no file, when the output does not fit', async () => {
     const { sandbox, request } = await prepareRun(await generateIndexedVideo());
     await sandbox.system.updateSettings({ freeBytes: 100 });

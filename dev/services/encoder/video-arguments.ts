@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type { AudioPlan, CaptureMetadata, VideoPlan } from '@pare/contracts';
-import { formatIso6709, formatQuickTimeDate, toEpochMs } from '@pare/formats';
+import { formatIso6709, formatQuickTimeDate } from '@pare/formats';
 import {
   buildEncoderInputFilters,
   buildInputArguments,
@@ -76,7 +76,6 @@ function buildAudioArguments(audio: AudioPlan): string[] {
 function buildMetadataArguments(metadata: CaptureMetadata): string[] {
   const { capturedAt, location } = metadata;
   const tags = {
-    creation_time: capturedAt && new Date(toEpochMs(capturedAt)).toISOString(),
     location: location && formatIso6709(location),
     'com.apple.quicktime.creationdate': capturedAt && formatQuickTimeDate(capturedAt),
     'com.apple.quicktime.location.ISO6709': location && formatIso6709(location),

@@ -1,10 +1,20 @@
 import { createInterface } from 'node:readline';
-import type { VideoPlan } from '@pare/contracts';
+import type { CaptureTimestamp, VideoPlan } from '@pare/contracts';
+import { createMp4DatePatches } from '@pare/formats';
+import { withFileSource, writeFileRange } from '../file-source';
 import { runProgram } from '../tools/run-program';
 import type { EncodeTask } from './encode-task';
 import { buildVideoArguments, getOutputDurationSec } from './video-arguments';
 
 const PROGRESS_OPTIONS = ['-progress', 'pipe:1', '-stats_period', '0.2'];
+
+/** FFmpeg's `creation_time` would also be written as a tag, which readers join to the header's. */
+async function writeHeaderDates(filePath: string, capturedAt: CaptureTimestamp): Promise<void> {
+  const patches = await withFileSource(filePath, (file) => createMp4DatePatches(file, capturedAt));
+  for (const { offset, bytes } of patches) {
+    await writeFileRange(filePath, offset, bytes);
+  }
+}
 
 export async function encodeVideo(plan: VideoPlan, task: EncodeTask): Promise<void> {
   const expectedFrameCount = getOutputDurationSec(plan) * plan.framesPerSec;
@@ -20,4 +30,7 @@ export async function encodeVideo(plan: VideoPlan, task: EncodeTask): Promise<vo
       }
     },
   });
+  if (plan.metadata.capturedAt) {
+    await writeHeaderDates(task.outputPath, plan.metadata.capturedAt);
+  }
 }
