@@ -166,6 +166,7 @@ describe('sound', () => {
   it.each([
     ['stereo AAC', [], 2],
     ['mono PCM', ['-c:a', 'pcm_s16le', '-ac', '1'], 1],
+    ['mono MP3', ['-c:a', 'libmp3lame', '-b:a', '96k', '-ac', '1'], 1],
   ])(
     'field case: a 1 kHz tone in %s decodes from the copy',
     async (_title, outputArguments, channels) => {
