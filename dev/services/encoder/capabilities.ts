@@ -10,7 +10,8 @@ export function describeCapabilities(tools: MediaTools): EncoderCapabilities {
     videoCodecs: tools.canEncodeHevc ? ['hevc', 'h264'] : ['h264'],
     videoContainer: 'mp4',
     hdrTransfers: tools.canEncodeHevc ? ['hlg', 'pq'] : [],
-    passthroughAudioCodecs: ['aac', 'mp3', 'ac3', 'alac'],
+    // Not MP3, which FFmpeg's MP4 header calls stereo whatever the stream holds.
+    passthroughAudioCodecs: ['aac', 'ac3', 'alac'],
     maxAacChannelCount: 8,
     photoFormats,
     heicKeepsGainMap: false,
