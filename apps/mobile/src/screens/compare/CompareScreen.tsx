@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { getEngine, useEngineState } from '../../stores/engine-store';
 import { runAction } from '../../stores/toast-store';
-import { getComparedItem } from './compared-item';
+import { getComparedItem, getWarning } from './compared-item';
 import { Comparison } from './Comparison';
 import { DecisionBar } from './DecisionBar';
 import { useDecision } from './use-decision';
@@ -51,7 +51,7 @@ function JobComparison({ jobId }: { jobId: string }): ReactElement {
   const footer = job && item.readBack === null && (
     <DecisionBar
       job={job}
-      report={item.report}
+      isSaveDiscouraged={getWarning(item) !== null}
       isDecided={isDecided}
       onDecide={(decision) => submitDecision(item, decision)}
     />

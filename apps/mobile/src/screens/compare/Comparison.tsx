@@ -2,10 +2,10 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { ComparedItem } from './compared-item';
+import { type ComparedItem, getWarning } from './compared-item';
 import { CompareHeader } from './CompareHeader';
 import { CompareLayout } from './CompareLayout';
-import { CopyWarnings } from './CopyWarnings';
+import { CopyWarning } from './CopyWarning';
 import { useMediaFiles } from './media/use-media-files';
 import { PlaybackControls } from './playback/PlaybackControls';
 import { usePlayback } from './playback/use-playback';
@@ -28,6 +28,7 @@ export function Comparison({ item, isDecided, footer }: ComparisonProps): ReactE
   const [stageSize, setStageSize] = useState<Size | null>(null);
   const { uris, download, failure, reportError, retryOpen } = useMediaFiles(item);
   const playback = usePlayback({ item, uris, isSuspended: isDecided, onError: reportError });
+  const warning = getWarning(item);
   const isFailureShown = failure !== null && !isDecided;
 
   function selectMode(nextMode: ViewMode): void {
@@ -73,7 +74,7 @@ export function Comparison({ item, isDecided, footer }: ComparisonProps): ReactE
       }
       footer={footer}
     >
-      <CopyWarnings item={item} />
+      {warning && <CopyWarning warning={warning} />}
       {!isFailureShown && (
         <>
           <SegmentedControl

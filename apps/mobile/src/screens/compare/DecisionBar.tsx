@@ -1,4 +1,4 @@
-import type { CopyReport, Job } from '@pare/contracts';
+import type { Job } from '@pare/contracts';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton, ButtonRow } from '../../components/AppButton';
@@ -10,12 +10,17 @@ const ENABLE_DELAY_MS = 800;
 
 interface DecisionBarProps {
   job: Job;
-  report: CopyReport;
+  isSaveDiscouraged: boolean;
   isDecided: boolean;
   onDecide: (decision: Decision) => void;
 }
 
-export function DecisionBar({ job, report, isDecided, onDecide }: DecisionBarProps): ReactElement {
+export function DecisionBar({
+  job,
+  isSaveDiscouraged,
+  isDecided,
+  onDecide,
+}: DecisionBarProps): ReactElement {
   const { t } = useTranslation(['compare', 'common']);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   useEffect(() => {
@@ -25,7 +30,6 @@ export function DecisionBar({ job, report, isDecided, onDecide }: DecisionBarPro
 
   const isSaving = job.state === 'saving' && job.error === null;
   const isDisabled = !hasDelayElapsed || isDecided || isSaving;
-  const isSaveDiscouraged = report.noSaving || report.quality?.isLowQuality === true;
   return (
     <>
       {job.error !== null && (

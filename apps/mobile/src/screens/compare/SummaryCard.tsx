@@ -1,4 +1,3 @@
-import type { QualityReport } from '@pare/contracts';
 import { spacing, type Tone } from '@pare/design-tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { describeLosses } from '../../utils/describe-losses';
-import { formatBytes, formatDuration, formatPercent } from '../../utils/format';
+import { formatBytes, formatPercent } from '../../utils/format';
 import type { ComparedItem } from './compared-item';
 
 /** Rounding must not claim that a copy is 100% smaller. */
@@ -33,24 +32,14 @@ function SummaryLine({
   );
 }
 
-function QualityLine({ quality }: { quality: QualityReport }): ReactElement {
-  const { t } = useTranslation('compare');
-  const score = Math.floor(quality.meanScore);
-  const text =
-    quality.weakestTimeSec === null
-      ? t('summary.quality', { score })
-      : t('summary.videoQuality', { score, time: formatDuration(quality.weakestTimeSec) });
-  return <SummaryLine icon="gauge" tone={quality.isLowQuality ? 'caution' : 'muted'} text={text} />;
-}
-
 export function SummaryCard({ item }: { item: ComparedItem }): ReactElement {
   const { t } = useTranslation(['compare', 'common']);
-  const { kept, changed, quality } = item.report;
+  const { kept, changed, quality, missedTargetBytes, missedTargetScore } = item.report;
   const savedBytes = item.bytes.original - item.bytes.copy;
   const savedFraction = Math.min(savedBytes / item.bytes.original, MAX_SAVED_FRACTION);
   const size = formatBytes(Math.abs(savedBytes));
   const sizeDifference = t(savedBytes > 0 ? 'summary.smaller' : 'summary.larger', { size });
-  // `CopyWarnings` reports this one.
+  // `CopyWarning` reports this one.
   const losses = item.losses.filter((loss) => loss !== 'no-saving');
   const separator = t('common:listSeparator');
   const keptList = kept.map((property) => t(`common:properties.${property}`)).join(separator);
@@ -73,6 +62,16 @@ export function SummaryCard({ item }: { item: ComparedItem }): ReactElement {
           text={t('summary.lost', { list: describeLosses(losses) })}
         />
       )}
+      {missedTargetBytes !== null && (
+        <SummaryLine
+          icon="target"
+          tone="caution"
+          text={t('summary.missedSize', { size: formatBytes(missedTargetBytes) })}
+        />
+      )}
+      {missedTargetScore !== null && (
+        <SummaryLine icon="target" tone="caution" text={t('summary.missedScore')} />
+      )}
       {kept.length > 0 && (
         <SummaryLine icon="check" tone="saving" text={t('summary.kept', { list: keptList })} />
       )}
@@ -83,7 +82,13 @@ export function SummaryCard({ item }: { item: ComparedItem }): ReactElement {
           text={t('summary.changed', { list: changedList })}
         />
       )}
-      {quality && <QualityLine quality={quality} />}
+      {quality && (
+        <SummaryLine
+          icon="gauge"
+          tone={quality.isLowQuality ? 'caution' : 'muted'}
+          text={t('summary.quality', { score: Math.floor(quality.meanScore) })}
+        />
+      )}
       {item.readBack === 'verified' && (
         <SummaryLine icon="check-decagram" tone="saving" text={t('summary.verified')} />
       )}

@@ -48,3 +48,12 @@ export function getComparedItem(
     readBack: entry.readBack,
   };
 }
+
+export type Warning = 'readBackFailed' | 'noSaving' | 'lowQuality';
+
+/** The most serious reason not to rely on the copy, if there is one. */
+export function getWarning({ readBack, report }: ComparedItem): Warning | null {
+  if (readBack === 'failed') return 'readBackFailed';
+  if (report.noSaving) return 'noSaving';
+  return report.quality?.isLowQuality ? 'lowQuality' : null;
+}

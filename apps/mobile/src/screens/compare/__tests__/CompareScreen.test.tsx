@@ -85,6 +85,19 @@ describe('deciding in Compare', () => {
     expect(listJobStates()).toEqual(['saved']);
   });
 
+  it('replaces the copy with a new job for other settings', async () => {
+    const { queues } = await openQueue([BEACH]);
+    const [jobId] = queues.getQueues()[0].jobIds;
+    await openCompare('Beach');
+
+    await pressButton('Actions for Beach');
+    await pressButton('Try other settings');
+    await pressButton('Add to queue');
+
+    expect(await screen.findByText('1 item to compress')).toBeOnTheScreen();
+    expect(queues.getJob(jobId).state).toBe('discarded');
+  });
+
   it('offers no decision on a saved pair whose job was cleared', async () => {
     const { queues } = await openQueue([BEACH], { autoSave: true });
     await act(() => queues.clearFinishedQueues());
@@ -115,6 +128,16 @@ describe('what Compare shows', () => {
 
     expect(screen.getByText(/^This copy frees no space/)).toBeOnTheScreen();
     expect(screen.getByText('2 MB larger')).toBeOnTheScreen();
+  });
+
+  it('names a size target that the copy missed', async () => {
+    const system = createMemorySystem();
+    system.encoder.outputFraction = 0.8;
+    await openQueue([{ ...BEACH, bytes: 100_000_000 }], { system });
+
+    await openCompare('Beach');
+
+    expect(screen.getByText('Missed the target of 40 MB')).toBeOnTheScreen();
   });
 
   it('opens a cloud-only original once the phone is online again', async () => {

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '../../../theme/theme';
 import { getSliderProps } from '../slider-props';
 import { getCenteredStartSec, getClipWindow } from './clip-range';
+import { THUMBNAIL_COUNT } from './clip-session';
 import type { Playback } from './use-playback';
 
 /** A drag must be horizontal, as a vertical one scrolls the panel. */
@@ -73,7 +74,7 @@ export function Filmstrip({
     <GestureDetector gesture={gesture}>
       <View {...sliderProps} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View style={styles.strip}>
-          {thumbnailUris?.map((uri) => (
+          {thumbnailUris.map((uri) => (
             <Image key={uri} source={{ uri }} style={styles.thumbnail} />
           ))}
           {width > 0 && <View style={[styles.window, clipWindow]} />}
@@ -92,7 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.track,
   },
-  thumbnail: { flex: 1 },
+  thumbnail: { width: `${100 / THUMBNAIL_COUNT}%` },
   window: {
     position: 'absolute',
     top: 0,

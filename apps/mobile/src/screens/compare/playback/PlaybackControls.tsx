@@ -94,8 +94,6 @@ export function PlaybackControls({ playback, quality }: PlaybackControlsProps): 
     end: formatDuration(getEndSec(range)),
   });
   const weakestSec = quality?.weakestTimeSec ?? null;
-  const hasWeakestMoment =
-    weakestSec !== null && weakestSec >= range.startSec && weakestSec <= getEndSec(range);
 
   return (
     <View style={styles.container}>
@@ -115,11 +113,11 @@ export function PlaybackControls({ playback, quality }: PlaybackControlsProps): 
               ? rangeText
               : formatTimecode(pausedTimeSec)}
           </AppText>
-          {hasWeakestMoment && (
+          {weakestSec !== null && (
             <View style={styles.legend}>
               <WeakestMarker />
               <AppText variant="caption" color="muted">
-                {t('playback.weakest')}
+                {t('playback.weakest', { time: formatDuration(weakestSec) })}
               </AppText>
             </View>
           )}

@@ -25,7 +25,7 @@ interface ScoreBarProps {
   videoDurationSec: number;
 }
 
-/** The copy's scores along the filmstrip. `SummaryCard` gives the same in words. */
+/** The copy's scores along the filmstrip, with a marker under the weakest moment. */
 export function ScoreBar({ quality, videoDurationSec }: ScoreBarProps): ReactElement {
   const { colors } = useTheme();
   const { samples, weakestTimeSec } = quality;

@@ -7,7 +7,7 @@ import { PlayerSync, type SyncOptions } from './player-sync';
 
 /** A probe needs only the frame's time. */
 const PROBE_SIZE = { width: 16, height: 16 };
-const THUMBNAIL_COUNT = 8;
+export const THUMBNAIL_COUNT = 8;
 const THUMBNAIL_MAX_SIZE = { width: 240, height: 240 };
 
 /** The two players of one clip. */
@@ -43,14 +43,13 @@ export async function renderThumbnails(
   originalUri: string,
   durationSec: number,
   signal: AbortSignal,
-): Promise<string[]> {
-  const thumbnailUris: string[] = [];
+  onThumbnail: (uri: string) => void,
+): Promise<void> {
   for (let index = 0; index < THUMBNAIL_COUNT; index++) {
-    throwIfCancelled(signal);
     const timeSec = ((index + 0.5) / THUMBNAIL_COUNT) * durationSec;
     const request = { uri: originalUri, timeSec, region: null, maxSize: THUMBNAIL_MAX_SIZE };
     const still = await attributeFailure('original', renderStill(request, signal));
-    thumbnailUris.push(still.uri);
+    throwIfCancelled(signal);
+    onThumbnail(still.uri);
   }
-  return thumbnailUris;
 }

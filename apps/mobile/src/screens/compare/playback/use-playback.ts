@@ -15,7 +15,7 @@ export interface Playback extends SyncState {
   videoDurationSec: number;
   range: TimeRange;
   session: ClipSession | null;
-  thumbnailUris: string[] | null;
+  thumbnailUris: readonly string[];
   /** The user's choice. `isRunning` is also `false` during a seek and in the background. */
   isPlaying: boolean;
   hasSound: boolean;
@@ -62,6 +62,7 @@ export function usePlayback({
   const [audibleSide, setAudibleSide] = useState<Side | null>('copy');
   const [startSec, setStartSec] = useState(() => getInitialStartSec(item));
   const [syncState, setSyncState] = useState(INITIAL_SYNC_STATE);
+  const [thumbnailUris, setThumbnailUris] = useState<string[]>([]);
   const range = useMemo(
     () => getClipRange(startSec, videoDurationSec),
     [startSec, videoDurationSec],
@@ -85,13 +86,17 @@ export function usePlayback({
   const session = useResource(loadSession, onError);
 
   const loadThumbnails = useCallback(
-    async (signal: AbortSignal) =>
-      uris === null || durationSec === null
-        ? null
-        : renderThumbnails(uris.original, durationSec, signal),
+    async (signal: AbortSignal) => {
+      setThumbnailUris([]);
+      if (uris !== null && durationSec !== null) {
+        await renderThumbnails(uris.original, durationSec, signal, (uri) =>
+          setThumbnailUris((current) => [...current, uri]),
+        );
+      }
+    },
     [durationSec, uris],
   );
-  const thumbnailUris = useResource(loadThumbnails, onError);
+  useResource(loadThumbnails, onError);
 
   const isActive = useIsOnScreen() && !isSuspended;
   useEffect(() => {

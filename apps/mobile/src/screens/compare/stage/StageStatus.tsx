@@ -3,8 +3,9 @@ import { spacing } from '@pare/design-tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppButton } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
-import { EmptyState, LoadingState } from '../../../components/EmptyState';
+import { LoadingState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { ProgressTrack } from '../../../components/ProgressTrack';
 import { createThemedStyles } from '../../../theme/theme';
@@ -33,19 +34,23 @@ interface StageFailureProps {
   onRetry: () => void;
 }
 
+/** More compact than `EmptyState`, whose button would not fit the stage of a small phone. */
 export function StageFailure({ failure, onRetry }: StageFailureProps): ReactElement {
   const { t } = useTranslation(['compare', 'common']);
   const styles = useStyles();
   const cause = CAUSES_BY_CODE[failure.code] ?? 'unreadable';
   return (
-    <ScrollView aria-live="polite" contentContainerStyle={styles.failure}>
-      <EmptyState
-        icon={CAUSE_ICONS[cause]}
-        tone="caution"
-        title={t(`failure.titles.${failure.side}`)}
-        message={t(`failure.messages.${cause}`)}
-        action={{ label: t('common:actions.tryAgain'), onPress: onRetry }}
-      />
+    <ScrollView aria-live="polite" contentContainerStyle={styles.message}>
+      <Icon name={CAUSE_ICONS[cause]} size={36} color="caution" />
+      <AppText role="heading" variant="heading" style={styles.text}>
+        {t(`failure.titles.${failure.side}`)}
+      </AppText>
+      <AppText color="muted" style={styles.text}>
+        {t(`failure.messages.${cause}`)}
+      </AppText>
+      <View style={styles.control}>
+        <AppButton variant="secondary" label={t('common:actions.tryAgain')} onPress={onRetry} />
+      </View>
     </ScrollView>
   );
 }
@@ -55,12 +60,12 @@ function DownloadProgress({ side, progress }: Download): ReactElement {
   const styles = useStyles();
   const label = t(`stage.downloading.${side}`, { percent: formatPercent(progress) });
   return (
-    <View style={styles.download}>
+    <View style={styles.message}>
       <Icon name="cloud-download-outline" size={36} color="action" />
-      <AppText color="muted" style={styles.downloadLabel}>
+      <AppText color="muted" style={styles.text}>
         {label}
       </AppText>
-      <View style={styles.track}>
+      <View style={styles.control}>
         <ProgressTrack label={label} progress={progress} height={4} />
       </View>
     </View>
@@ -83,9 +88,14 @@ export function StageLoading({ download }: { download: Download | null }): React
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  failure: { flexGrow: 1 },
-  loading: { justifyContent: 'center', backgroundColor: colors.backdrop },
-  download: { alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  downloadLabel: { textAlign: 'center' },
-  track: { width: '60%' },
+  loading: { backgroundColor: colors.backdrop },
+  message: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  text: { textAlign: 'center', maxWidth: 340, flexShrink: 0 },
+  control: { width: 200, marginTop: spacing.xs },
 }));
