@@ -12,12 +12,25 @@ type Samples = Uint8Array | Uint16Array;
 const MAX_16_BIT = 0xffff;
 const SCALE_8_TO_16_BIT = 257;
 
+/** A padded copy. Copying is native, and an interpreter then has a quarter as many steps to take. */
+function copyToWords({ buffer, byteOffset, byteLength }: Samples): Int32Array {
+  const words = new Int32Array(Math.ceil(byteLength / 4));
+  new Uint8Array(words.buffer).set(new Uint8Array(buffer, byteOffset, byteLength));
+  return words;
+}
+
 function areSamplesEqual(first: Samples, second: Samples): boolean {
-  const { length } = first;
-  for (let index = 0; index < length; index++) {
-    if (first[index] !== second[index]) return false;
+  const firstWords = copyToWords(first);
+  const secondWords = copyToWords(second);
+  const wordCount = firstWords.length;
+  for (let index = 0; index < wordCount; index++) {
+    if (firstWords[index] !== secondWords[index]) return false;
   }
-  return length === second.length;
+  return first.length === second.length;
+}
+
+function repeatsPreviousRow(png: DecodedPng, rowIndex: number): boolean {
+  return rowIndex > 0 && areSamplesEqual(getRow(png, rowIndex), getRow(png, rowIndex - 1));
 }
 
 function unpackSamples(bytes: Uint8Array, bitDepth: number): Samples {
@@ -125,10 +138,14 @@ export async function hasSamePngSamples(
 
   const expandFirstRow = createRowExpander(first);
   const expandSecondRow = createRowExpander(second);
-  return testEveryRow(first, slicer, (row, rowIndex) =>
-    areSamplesEqual(
-      expandFirstRow(unpackSamples(row, first.header.bitDepth)),
-      expandSecondRow(unpackSamples(getRow(second, rowIndex), second.header.bitDepth)),
-    ),
+  return testEveryRow(
+    first,
+    slicer,
+    (row, rowIndex) =>
+      (repeatsPreviousRow(first, rowIndex) && repeatsPreviousRow(second, rowIndex)) ||
+      areSamplesEqual(
+        expandFirstRow(unpackSamples(row, first.header.bitDepth)),
+        expandSecondRow(unpackSamples(getRow(second, rowIndex), second.header.bitDepth)),
+      ),
   );
 }

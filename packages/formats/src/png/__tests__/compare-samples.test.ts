@@ -22,7 +22,11 @@ it.each([
     drawPng(() => [1, 2, 3, 0], { colorType: 6 }),
     drawPng(() => [0, 0, 0, 0], { colorType: 6 }),
   ],
-  ['alpha', drawPng(() => [1, 2, 3, 254], { colorType: 6 }), drawPng(() => [1, 2, 3])],
+  [
+    'the last alpha sample',
+    drawPng((x, y) => [1, 2, 3, x + y === 126 ? 254 : 255], { colorType: 6 }),
+    drawPng(() => [1, 2, 3]),
+  ],
   [
     'a transparent color key',
     drawPng(() => [1, 2, 3], { chunks: [['tRNS', [0, 1, 0, 2, 0, 3]]] }),
