@@ -37,7 +37,7 @@ describe('a save that a crash interrupted', () => {
     expect(app.ledger.getEntry(jobId)?.readBack).toBe('verified');
   });
 
-  test('is parked, with its output, until access returns', async () => {
+  test('stays unresolved, with its output, until access returns', async () => {
     const { app, system, library, jobId } = await launchAppKilledAtSave('after');
     library.setAccess('denied');
     await app.relaunch();
@@ -51,7 +51,7 @@ describe('a save that a crash interrupted', () => {
     expect(library.listSavedCopies()).toHaveLength(1);
   });
 
-  test('is parked alone when limited access may hide its copy', async () => {
+  test('holds up no other job when limited access may hide its copy', async () => {
     const { app, system, library, queueId } = await launchAppKilledAtSave('after');
     library.setAccess('limited');
     system.intercept('library.findAssetsByToken', () => []);
@@ -101,6 +101,22 @@ describe('a job that crashes the app', () => {
     await crashDuringEncoding(app, queueId);
 
     expect(app.getJobStates(queueId)).toEqual(['paused', 'queued']);
+  });
+
+  test('starts a new count after Retry of a save', async () => {
+    const { app, library } = await launchApp();
+    const job = await app.runJob(library.addAsset(CLIP), { autoSave: false });
+    const errors = [];
+
+    for (let crash = 0; crash < 4; crash += 1) {
+      const killed = app.killAtCall('library.saveAsset', 'before');
+      void app.queues.saveJob(job.id);
+      await killed;
+      await app.relaunch();
+      errors.push(app.queues.getJob(job.id)?.error);
+    }
+
+    expect(errors).toEqual([null, null, 'repeated-crash', null]);
   });
 
   test('is not blamed for a death in the background', async () => {

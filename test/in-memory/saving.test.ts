@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { createMemoryFile, truncateMemoryFile } from '../stand-ins/media/memory-file';
-import { CLIP, launchApp, launchAppWithCopy, PHOTO } from './test-app';
+import { CLIP, launchApp, launchAppWithCopy, MB, PHOTO } from './test-app';
 
 const SANTIAGO = { latitude: -33.86, longitude: -70.65, altitudeMeters: null };
 const MAY_2019_MS = Date.UTC(2019, 4, 4, 8);
@@ -85,6 +85,18 @@ describe('saving', () => {
       { sourceAssetId: assetIds[1], state: 'encoded' },
       { sourceAssetId: assetIds[0], state: 'saved' },
     ]);
+  });
+
+  test("an unsaved copy that is larger than its source does not lower the queue's saving", async () => {
+    const { app, system, library } = await launchApp();
+    system.intercept('encoder.start', (_call, proceed) => {
+      system.encoder.outputFraction = system.encoder.runs.length === 0 ? 0.5 : 1.5;
+      return proceed();
+    });
+
+    const queueId = await app.runQueue(library.addAssets(2, { ...PHOTO, bytes: 4 * MB }));
+
+    expect(app.queues.getQueueSummary(queueId)?.savedBytes).toBe(2 * MB);
   });
 
   test('Save all goes on after a failure, and then reports it', async () => {

@@ -118,6 +118,11 @@ export class TestApp {
     return this.ledger.getReview();
   }
 
+  async loadRestoreAlerts() {
+    await this.ledger.refreshRestoreAlerts();
+    return this.ledger.getRestoreAlerts();
+  }
+
   /** Accepts the losses that the ledger shows now, as the confirm sheet would. */
   deleteOriginals(...jobIds: string[]) {
     return this.ledger.deleteOriginals(

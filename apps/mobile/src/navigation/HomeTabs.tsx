@@ -5,6 +5,7 @@ import { pageStyles, Screen } from '../components/Screen';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
+import { RestoreNotice } from '../screens/review/RestoreNotice';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import type { ScreenProps } from './routes';
 import { TabBar } from './TabBar';
@@ -35,6 +36,7 @@ export function HomeTabs({ navigation, route }: ScreenProps<'Home'>): ReactEleme
       {tab === 'queue' && <QueueScreen requestedQueueId={queueId} />}
       {tab === 'review' && <ReviewScreen />}
       {tab === 'settings' && <AboutScreen />}
+      <RestoreNotice isHidden={tab === 'review'} />
       <TabBar
         activeTab={tab}
         onSelect={(nextTab) => navigation.setParams({ tab: nextTab, queueId: undefined })}

@@ -11,6 +11,7 @@ import { CompressSettingsScreen } from '../screens/compress-settings/CompressSet
 import { FreeSpaceScreen } from '../screens/free-space/FreeSpaceScreen';
 import { GateScreen } from '../screens/gate/GateScreen';
 import { AssetViewerScreen } from '../screens/library/AssetViewerScreen';
+import { isQueueOpen } from '../screens/queue/is-queue-open';
 import { getEngine, useEngineState } from '../stores/engine-store';
 import { useTheme } from '../theme/theme';
 import { ThemeProvider } from '../theme/ThemeProvider';
@@ -20,10 +21,7 @@ import type { RouteParams, TabName } from './routes';
 const Stack = createStackNavigator<RouteParams>();
 
 function getInitialTab(): TabName {
-  const hasUnfinishedQueue = getEngine()
-    .queues.getQueues()
-    .some((queue) => queue.state !== 'finished');
-  return hasUnfinishedQueue ? 'queue' : 'library';
+  return getEngine().queues.getQueues().some(isQueueOpen) ? 'queue' : 'library';
 }
 
 /** Pictures are judged against a dark surround, whatever the system's colour scheme. */

@@ -21,12 +21,10 @@ export interface SpaceTotals {
 }
 
 export interface Review {
-  /** `false` until the first `refreshReview` resolves. */
+  /** `false` until `refreshReview` has looked every pair up once. */
   isLoaded: boolean;
   /** Pairs whose original is still in the library, or may be. Newest first. */
   items: readonly ReviewItem[];
-  /** The copy has gone missing, and the deleted original can still be restored. */
-  restoreAlerts: readonly LedgerEntry[];
   totals: SpaceTotals;
 }
 
@@ -47,10 +45,14 @@ export interface LedgerService extends Subscribable {
   isCompressed(assetId: string): boolean;
   getEntry(jobId: string): LedgerEntry | undefined;
   getReview(): Review;
+  /** Deleted originals that can still be restored and whose copy has gone missing, oldest first. */
+  getRestoreAlerts(): readonly LedgerEntry[];
+  /** The part of `refreshReview` that the alerts need: it looks up only the recent deletions. */
+  refreshRestoreAlerts(): Promise<void>;
   /** Looks every open pair up in the library and retries pending read-backs. */
   refreshReview(): Promise<void>;
   /** Checks each pair again, shows the system prompt for those that pass, and records results. */
   deleteOriginals(items: readonly DeletionRequestItem[]): Promise<DeletionOutcome[]>;
-  /** Takes a pair or a restore alert out of the review. The entry stays in the ledger. */
-  dismissEntry(jobId: string): Promise<void>;
+  /** Hides pairs or restore alerts. Their entries stay in the ledger. */
+  dismissEntries(jobIds: readonly string[]): Promise<void>;
 }

@@ -25,11 +25,13 @@ export interface QueueSummary {
   remainingCount: number;
   /** Encoded jobs that `saveAll` would save. */
   saveAllCount: number;
+  /** Failed jobs, and jobs that keep their output after a failed save. */
+  errorCount: number;
   /** 0 to 1, weighted by source bytes. */
   progress: number;
   /** `null` until a speed has been measured. */
   remainingSec: number | null;
-  /** Source minus output bytes, over encoded and saved jobs. */
+  /** Source minus output bytes, over saved jobs and the encoded ones that are smaller. */
   savedBytes: number;
 }
 

@@ -41,6 +41,8 @@ export interface LedgerEntry {
   deletion: OriginalDeletion | null;
   /** The deleted original's space has been seen to return, or its 30 days are over. */
   isSpaceFreed: boolean;
+  /** The original came back after Pare had deleted it. */
+  wasRestored: boolean;
 }
 
 export const DELETION_BLOCKERS = [

@@ -19,7 +19,7 @@ export const DELETION_INTENTS_FORMAT = {
   schema: v.array(deletionIntentSchema),
 };
 
-/** `null` when the request threw, or the app died before the answer arrived. */
+/** `null` when the request was not made or threw, or the app died before the answer arrived. */
 export type PromptAnswer = Awaited<ReturnType<MediaLibrary['requestDeletion']>> | null;
 
 /** `null` while it cannot be told, which keeps the intent open. */

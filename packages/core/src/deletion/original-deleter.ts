@@ -1,17 +1,11 @@
-import {
-  type DeletionBlocker,
-  type DeletionOutcome,
-  type DeletionRequestItem,
-  PareError,
-  type Presence,
-} from '@pare/contracts';
+import type { DeletionOutcome, DeletionRequestItem, DeviceStatus, Presence } from '@pare/contracts';
 
-import { logFailure } from '../diagnostics';
+import { createFailureLogger } from '../diagnostics';
 import type { EngineContext } from '../engine/context';
-import { checkPairs, PAIRS_PER_LOOKUP } from '../ledger/check-pairs';
 import type { Ledger } from '../ledger/ledger';
 import type { SpaceTracker } from '../ledger/space-tracker';
-import { createRecordTable, forEachBatch, mapBatches, type RecordTable } from '../storage';
+import { createRecordTable, mapBatches, type RecordTable } from '../storage';
+import { checkAllPairs, checkPairsUntilStable, findBlocker } from './deletion-check';
 import {
   DELETION_INTENTS_FORMAT,
   type DeletionIntent,
@@ -74,9 +68,9 @@ export class OriginalDeleter {
     const { context, ledger } = this;
     const adjustedFreeBytes = await this.spaceTracker.readAdjustedFreeBytes();
     const knownJobIds = items.map(({ jobId }) => jobId).filter((jobId) => ledger.findRecord(jobId));
-    await this.checkPairsInForeground(knownJobIds);
+    const checkedStatus = await checkPairsUntilStable(context, ledger, knownJobIds);
 
-    const blockers = items.map((item) => this.findBlocker(item, neededCopyIds));
+    const blockers = items.map((item) => findBlocker(ledger, item, neededCopyIds));
     const confirmedAt = new Date(context.now()).toISOString();
     const intents = items
       .filter((_item, index) => blockers[index] === null)
@@ -88,7 +82,7 @@ export class OriginalDeleter {
       });
     await ledger.commitChanges();
 
-    const outcomes = intents.length > 0 ? await this.carryOutIntents(intents) : null;
+    const outcomes = intents.length > 0 ? await this.executeIntents(intents, checkedStatus) : null;
     return items.map(
       ({ jobId }, index) =>
         outcomes?.get(jobId) ?? {
@@ -99,50 +93,30 @@ export class OriginalDeleter {
     );
   }
 
-  /** Checking thousands of pairs takes long enough for the user to visit the gallery meanwhile. */
-  private async checkPairsInForeground(jobIds: string[]): Promise<void> {
-    const status = this.context.system.getStatus();
-    if (!status.isForeground) {
-      throw new PareError('delete-failed', 'The app left the foreground before the prompt');
-    }
-    await this.checkAllPairs(jobIds);
-    if (this.context.system.getStatus() !== status) await this.checkPairsInForeground(jobIds);
-  }
-
-  private findBlocker(
-    { jobId, acceptedLosses }: DeletionRequestItem,
-    neededCopyIds: ReadonlySet<string>,
-  ): DeletionBlocker | null {
-    const blocker = this.ledger.getBlocker(jobId);
-    if (blocker) return blocker;
-    const { original, losses } = this.ledger.getRecord(jobId).entry;
-    if (neededCopyIds.has(original.assetId)) return 'original-is-needed-copy';
-    return losses.every((loss) => acceptedLosses.includes(loss)) ? null : 'new-loss';
-  }
-
-  private async carryOutIntents(intents: DeletionIntent[]): Promise<Map<string, DeletionOutcome>> {
-    const { services, writes, log } = this.context;
+  private async executeIntents(
+    intents: DeletionIntent[],
+    checkedStatus: DeviceStatus,
+  ): Promise<Map<string, DeletionOutcome>> {
+    const { context, ledger } = this;
+    const { services, system, writes, log } = context;
     this.storeIntents([...this.openIntents, ...intents]);
     await writes.flush();
+    // The writes ahead of the intent can take long enough for the user to leave the app.
+    if (system.getStatus() !== checkedStatus) return this.recordResults(intents, null);
 
     const assetIds = [...new Set(intents.map((intent) => intent.sourceAssetId))];
     const answer = await services.library
       .requestDeletion(assetIds)
-      .catch(logFailure(log, 'deletion-failed'));
+      .catch(createFailureLogger(log, 'deletion-failed'));
     log.recordEvent('deletion-answered', { assetCount: assetIds.length, answer: answer ?? null });
     const outcomes = await this.recordResults(intents, answer ?? null);
 
     // A copy can go missing while the prompt is open. Its restore alert must show at once.
-    await this.checkAllPairs([...outcomes.keys()]).catch(logFailure(log, 'deletion-lookup-failed'));
-    await this.ledger.commitChanges();
-    return outcomes;
-  }
-
-  private checkAllPairs(jobIds: string[]): Promise<void> {
-    const { context, ledger } = this;
-    return forEachBatch(jobIds, PAIRS_PER_LOOKUP, (batch) =>
-      checkPairs(context, ledger, batch, 'carry'),
+    await checkAllPairs(context, ledger, [...outcomes.keys()]).catch(
+      createFailureLogger(log, 'deletion-lookup-failed'),
     );
+    await ledger.commitChanges();
+    return outcomes;
   }
 
   /** Resolves with the outcomes that could be told, by job id. */
@@ -173,7 +147,7 @@ export class OriginalDeleter {
     const { services, log } = this.context;
     const lookups = await services.library
       .lookUpAssets(intents.map((intent) => intent.sourceAssetId))
-      .catch(logFailure(log, 'deletion-lookup-failed'));
+      .catch(createFailureLogger(log, 'deletion-lookup-failed'));
     return intents.map((_intent, index) => lookups?.[index].presence ?? 'unknown');
   }
 

@@ -26,7 +26,7 @@ export interface ManagedLog extends DiagnosticsLog {
 }
 
 /** A rejection handler that logs only the error code, since a message could hold a file name. */
-export function logFailure(log: DiagnosticsLog, event: string): (error: unknown) => void {
+export function createFailureLogger(log: DiagnosticsLog, event: string): (error: unknown) => void {
   return (error) => log.recordEvent(event, { error: getErrorCode(error) });
 }
 

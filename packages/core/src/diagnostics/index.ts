@@ -1,1 +1,1 @@
-export { createDiagnosticsLog, logFailure, type ManagedLog } from './diagnostics-log';
+export { createDiagnosticsLog, createFailureLogger, type ManagedLog } from './diagnostics-log';

@@ -51,7 +51,7 @@ export async function createEngine(
 
   const registry = new QueueRegistry(context);
   const ledger = new Ledger(context);
-  const ledgerService = createLedgerService(context, ledger, () => registry.getUnsavedBytes());
+  const ledgerService = createLedgerService(context, ledger);
   const libraryIndex = createLibraryIndex({ ...context, access, ledger: ledgerService });
   const queues = createQueueService(context, { registry, ledger, libraryIndex, estimator });
   const spacePlanner = createSpacePlanner({

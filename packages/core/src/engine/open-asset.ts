@@ -5,7 +5,7 @@ import {
   throwIfCancelled,
 } from '@pare/contracts';
 
-import { logFailure } from '../diagnostics';
+import { createFailureLogger } from '../diagnostics';
 import { removeWorkFile } from './work-files';
 
 interface OpenAssetDependencies {
@@ -22,7 +22,7 @@ export function createOpenAsset(dependencies: OpenAssetDependencies): OpenAsset 
     throwIfCancelled(signal);
     const runId = createId();
     const cancelOpen = (): void => {
-      library.cancelOpen(runId).catch(logFailure(log, 'cancel-open-failed'));
+      library.cancelOpen(runId).catch(createFailureLogger(log, 'cancel-open-failed'));
     };
     const unsubscribe = library.subscribe((event) => {
       if (event.type === 'download-progress' && event.runId === runId) onProgress?.(event.progress);

@@ -8,7 +8,7 @@ import {
   type Subscribable,
 } from '@pare/contracts';
 
-import { logFailure } from '../diagnostics';
+import { createFailureLogger } from '../diagnostics';
 
 /** The latest library access and device status. Notifies after a change of the status. */
 export interface SystemMonitor extends Subscribable {
@@ -56,7 +56,7 @@ export async function createSystemMonitor(
 ): Promise<SystemMonitor> {
   const accessEmitter = createEmitter();
   const statusEmitter = createEmitter();
-  const logQueryFailure = logFailure(log, 'system-query-failed');
+  const logQueryFailure = createFailureLogger(log, 'system-query-failed');
   let access: LibraryAccess = 'undetermined';
   let status: DeviceStatus = { isForeground: true, isOnline: true };
 

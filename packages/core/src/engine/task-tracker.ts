@@ -1,6 +1,6 @@
 import type { DiagnosticsLog } from '@pare/contracts';
 
-import { logFailure } from '../diagnostics';
+import { createFailureLogger } from '../diagnostics';
 
 /** Tracks background work, so that it can be awaited and no failure is lost. */
 export class TaskTracker {
@@ -14,7 +14,7 @@ export class TaskTracker {
 
   trackTask(task: Promise<unknown>, failureEvent: string): void {
     const trackedTask: Promise<unknown> = task
-      .catch(logFailure(this.log, failureEvent))
+      .catch(createFailureLogger(this.log, failureEvent))
       .finally(() => this.pendingTasks.delete(trackedTask));
     this.pendingTasks.add(trackedTask);
   }

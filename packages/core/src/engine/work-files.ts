@@ -1,5 +1,10 @@
-import { logFailure } from '../diagnostics';
+import { type Files, getErrorCode } from '@pare/contracts';
+
+import { createFailureLogger } from '../diagnostics';
+import { mapBatches } from '../storage';
 import type { EngineContext } from './context';
+
+const FILES_PER_BATCH = 100;
 
 /** Never rejects: a file that cannot be removed now is swept at the next launch. */
 export async function removeWorkFile(
@@ -7,5 +12,23 @@ export async function removeWorkFile(
   workPath: string | null,
 ): Promise<void> {
   if (workPath === null) return;
-  await services.files.remove(workPath).catch(logFailure(log, 'file-removal-failed'));
+  await services.files.remove(workPath).catch(createFailureLogger(log, 'file-removal-failed'));
+}
+
+/** `null` for a missing file. */
+export async function readWorkFileSize(files: Files, workPath: string): Promise<number | null> {
+  try {
+    return await files.getSize(await files.resolveUri(workPath));
+  } catch (error) {
+    if (getErrorCode(error) === 'file-missing') return null;
+    throw error;
+  }
+}
+
+/** Outputs, downloads and the partial files of the run in progress. */
+export async function readWorkDirectorySize(files: Files): Promise<number> {
+  const sizes = await mapBatches(await files.listWorkPaths(), FILES_PER_BATCH, (workPaths) =>
+    Promise.all(workPaths.map((workPath) => readWorkFileSize(files, workPath))),
+  );
+  return sizes.reduce((total: number, size) => total + (size ?? 0), 0);
 }

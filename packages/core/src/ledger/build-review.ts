@@ -1,60 +1,53 @@
 import type { LedgerEntry, Review, ReviewItem, SpaceTotals } from '@pare/contracts';
 
 import type { Ledger } from './ledger';
-import { isOriginalDeleted, isRetentionOver } from './ledger-record';
-
-/** The entry that records each deleted original's deletion, by the original's asset id. */
-type DeletionIndex = ReadonlyMap<string, LedgerEntry>;
+import { isOriginalDeleted } from './ledger-record';
 
 export const UNLOADED_REVIEW: Review = {
   isLoaded: false,
   items: [],
-  restoreAlerts: [],
   totals: { originalBytes: 0, copyBytes: 0, waitingBytes: 0, freedBytes: 0, savedBytes: 0 },
 };
 
-/** The asset's copies, less those that went missing. One that Pare deleted has its own entry. */
-function listCopies(ledger: Ledger, deletions: DeletionIndex, assetId: string): LedgerEntry[] {
-  return ledger
-    .getCopyJobIds(assetId)
-    .map((jobId) => ledger.getRecord(jobId).entry)
-    .filter(
-      ({ jobId, copy }) =>
-        deletions.has(copy.assetId) || ledger.findStatus(jobId)?.copyPresence !== 'missing',
-    );
+/** Keeps one entry of an original that has several copies. */
+export function deduplicateByOriginal(entries: readonly LedgerEntry[]): LedgerEntry[] {
+  return [...new Map(entries.map((entry) => [entry.original.assetId, entry])).values()];
 }
 
-/** A copy that Pare deleted in favour of a smaller one counts for as long as that one does. */
-function hasVerifiedCopy(ledger: Ledger, deletions: DeletionIndex, assetId: string): boolean {
-  return listCopies(ledger, deletions, assetId).some(
-    ({ readBack, copy }) =>
-      readBack === 'verified' &&
-      (!deletions.has(copy.assetId) || hasVerifiedCopy(ledger, deletions, copy.assetId)),
-  );
+function computeSavedBytes(ledger: Ledger, deletedEntry: LedgerEntry): number {
+  const { original } = deletedEntry;
+  // A copy that Pare deleted still counts here, because its own entry adds its bytes back.
+  const remainingEntries = ledger
+    .listEntriesOfOriginal(original.assetId)
+    .filter(({ jobId, copy }) => !ledger.isCopyMissing(jobId) || ledger.isDeleted(copy.assetId));
+  // Losing the last copy is no saving.
+  const countedEntries = remainingEntries.length > 0 ? remainingEntries : [deletedEntry];
+  return countedEntries.reduce((bytes, { copy }) => bytes - copy.bytes, original.bytes);
 }
 
-/** An original that has several copies counts once. */
-function computeTotals(
-  ledger: Ledger,
-  deletions: DeletionIndex,
-  items: readonly ReviewItem[],
-): SpaceTotals {
+function computeTotals(ledger: Ledger, listedEntries: readonly LedgerEntry[]): SpaceTotals {
   const totals = { ...UNLOADED_REVIEW.totals };
-  const countedAssetIds = new Set<string>();
-  for (const { entry, blocker } of items) {
-    if (blocker === 'copy-missing') continue;
-    if (!countedAssetIds.has(entry.original.assetId)) totals.originalBytes += entry.original.bytes;
-    countedAssetIds.add(entry.original.assetId);
-    totals.copyBytes += entry.copy.bytes;
+  const entriesWithCopy = listedEntries.filter(({ jobId }) => !ledger.isCopyMissing(jobId));
+  for (const { copy } of entriesWithCopy) totals.copyBytes += copy.bytes;
+  for (const { original } of deduplicateByOriginal(entriesWithCopy)) {
+    totals.originalBytes += original.bytes;
   }
-  for (const { original, isSpaceFreed } of deletions.values()) {
-    const copies = listCopies(ledger, deletions, original.assetId);
-    const savedBytes = copies.reduce((bytes, { copy }) => bytes - copy.bytes, original.bytes);
+  for (const entry of deduplicateByOriginal(ledger.listEntries().filter(isOriginalDeleted))) {
+    const savedBytes = computeSavedBytes(ledger, entry);
     totals.savedBytes += savedBytes;
-    if (isSpaceFreed) totals.freedBytes += savedBytes;
-    else totals.waitingBytes += original.bytes;
+    if (entry.isSpaceFreed) totals.freedBytes += savedBytes;
+    else totals.waitingBytes += entry.original.bytes;
   }
   return totals;
+}
+
+function isListed(ledger: Ledger, { jobId, original }: LedgerEntry): boolean {
+  const isOriginalMissing =
+    ledger.isDeleted(original.assetId) || ledger.findStatus(jobId)?.originalPresence === 'missing';
+  const isCopyReplaced =
+    ledger.isCopyMissing(jobId) &&
+    ledger.getCopyJobIds(original.assetId).some((otherJobId) => !ledger.isCopyMissing(otherJobId));
+  return !isOriginalMissing && !isCopyReplaced && !ledger.getRecord(jobId).isDismissed;
 }
 
 function compareNewestFirst(first: LedgerEntry, second: LedgerEntry): number {
@@ -62,31 +55,16 @@ function compareNewestFirst(first: LedgerEntry, second: LedgerEntry): number {
 }
 
 /** Reuses the unchanged items of `previous`, so that their rows need not render again. */
-export function buildReview(ledger: Ledger, previous: Review, nowMs: number): Review {
-  const entries = ledger.listRecords().map((record) => record.entry);
-  entries.sort(compareNewestFirst);
-  const deletions: DeletionIndex = new Map(
-    entries.filter(isOriginalDeleted).map((entry) => [entry.original.assetId, entry]),
-  );
-  const isShown = ({ jobId }: LedgerEntry): boolean => !ledger.getRecord(jobId).isDismissed;
-  const mayHaveOriginal = ({ jobId, original }: LedgerEntry): boolean =>
-    !deletions.has(original.assetId) && ledger.findStatus(jobId)?.originalPresence !== 'missing';
-
+export function buildReview(ledger: Ledger, previous: Review): Review {
+  const entries = ledger
+    .listEntries()
+    .filter((entry) => isListed(ledger, entry))
+    .sort(compareNewestFirst);
   const previousItems = new Map(previous.items.map((item) => [item.entry, item]));
-  const items = entries
-    .filter((entry) => isShown(entry) && mayHaveOriginal(entry))
-    .map((entry): ReviewItem => {
-      const blocker = ledger.getBlocker(entry.jobId);
-      const previousItem = previousItems.get(entry);
-      return previousItem?.blocker === blocker ? previousItem : { entry, blocker };
-    });
-
-  const restoreAlerts = [...deletions.values()].filter(
-    (entry) =>
-      isShown(entry) &&
-      !isRetentionOver(entry, nowMs) &&
-      !hasVerifiedCopy(ledger, deletions, entry.original.assetId),
-  );
-
-  return { isLoaded: true, items, restoreAlerts, totals: computeTotals(ledger, deletions, items) };
+  const items = entries.map((entry): ReviewItem => {
+    const blocker = ledger.getBlocker(entry.jobId);
+    const previousItem = previousItems.get(entry);
+    return previousItem?.blocker === blocker ? previousItem : { entry, blocker };
+  });
+  return { isLoaded: true, items, totals: computeTotals(ledger, entries) };
 }

@@ -1,6 +1,6 @@
 import { type AssetLookup, type DeletionBlocker, type LedgerEntry, LOSSES } from '@pare/contracts';
 
-import { logFailure } from '../diagnostics';
+import { createFailureLogger } from '../diagnostics';
 import type { EngineContext } from '../engine/context';
 import { type AttributeComparison, compareAttributes } from './compare-attributes';
 import { isSameFingerprint } from './fingerprint';
@@ -55,16 +55,18 @@ function evaluatePair(record: LedgerRecord, [original, copy]: AssetLookup[]): Pa
 }
 
 function recordCheck(ledger: Ledger, jobId: string, { status, attributes }: PairCheck): void {
-  const { entry, carriedAttributes, hasUncarriedAttributes } = ledger.getRecord(jobId);
+  const { entry, carriedAttributes, hasUncarriedAttributes, isDismissed } = ledger.getRecord(jobId);
   ledger.setStatus(jobId, status);
 
-  const isRestored = isOriginalDeleted(entry) && status.originalPresence === 'present';
-  if (isRestored) {
+  if (isOriginalDeleted(entry) && status.originalPresence === 'present') {
     ledger.updateRecord(
       jobId,
-      { deletion: null, isSpaceFreed: false },
+      { deletion: null, isSpaceFreed: false, wasRestored: true },
       { spaceBaseline: null, isDismissed: false },
     );
+  } else if (isOriginalDeleted(entry) && status.copyPresence === 'present' && isDismissed) {
+    // The copy is back, so losing it again must raise a new restore alert.
+    ledger.updateRecord(jobId, {}, { isDismissed: false });
   }
 
   if (!attributes) return;
@@ -101,9 +103,10 @@ export async function checkPairs(
     if (update && (mode === 'carry' || record.hasUncarriedAttributes)) {
       await library
         .updateAttributes(record.entry.copy.assetId, update)
-        .catch(logFailure(log, 'attribute-update-failed'));
+        .catch(createFailureLogger(log, 'attribute-update-failed'));
       check = evaluatePair(record, await library.lookUpAssets(getAssetIds(record.entry)));
     } else if (update) {
+      // Not a blocker yet: the check before deletion will carry the attributes.
       check = { status: { ...check.status, blocker: null }, attributes: null };
     }
     recordCheck(ledger, jobId, check);

@@ -68,6 +68,7 @@ export const LEDGER_FORMAT: RecordFormat<LedgerRecord> = {
         }),
       ),
       isSpaceFreed: v.boolean(),
+      wasRestored: v.boolean(),
     }),
     pendingReadBack: v.nullable(v.object({ outputDigest: v.string(), preset: presetSchema })),
     carriedAttributes: v.object({
@@ -90,4 +91,8 @@ export function isRetentionOver({ deletion }: LedgerEntry, nowMs: number): boole
   return (
     deletion?.result === 'deleted' && nowMs - Date.parse(deletion.confirmedAt) >= TRASH_RETENTION_MS
   );
+}
+
+export function canRestoreOriginal(entry: LedgerEntry, nowMs: number): boolean {
+  return isOriginalDeleted(entry) && !isRetentionOver(entry, nowMs);
 }

@@ -7,52 +7,71 @@ import { forEachBatch, mapBatches } from '../storage';
 import { buildReview, UNLOADED_REVIEW } from './build-review';
 import { checkPairs, PAIRS_PER_LOOKUP } from './check-pairs';
 import type { Ledger } from './ledger';
-import { isRetentionOver } from './ledger-record';
+import { canRestoreOriginal, isRetentionOver } from './ledger-record';
 import { readBackCopy } from './read-back';
+import { listRestoreAlerts } from './restore-alerts';
 import { SpaceTracker } from './space-tracker';
 
 export function createLedgerService(
   context: EngineContext,
   ledger: Ledger,
-  getUnsavedBytes: () => number,
 ): LedgerService & { recover(): Promise<void> } {
   const { services, system, tasks, now } = context;
-  const spaceTracker = new SpaceTracker(context, ledger, getUnsavedBytes);
+  const spaceTracker = new SpaceTracker(context, ledger);
   const deleter = new OriginalDeleter(context, ledger, spaceTracker);
   // A check that overlapped a deletion would record answers that are no longer true.
   const runExclusive = pLimit(1);
   let review = UNLOADED_REVIEW;
+  let restoreAlerts: readonly LedgerEntry[] = [];
   let hasRefreshed = false;
   let isReviewStale = false;
 
-  /** Of the originals that are long gone, only those that were restored in time need a check. */
-  async function selectPairsToCheck(entries: LedgerEntry[]): Promise<string[]> {
+  /** The alerts are rebuilt only here: a save, which is far more frequent, cannot change them. */
+  function commitChanges(): Promise<void> {
+    restoreAlerts = listRestoreAlerts(ledger, now());
+    return ledger.commitChanges();
+  }
+
+  async function loadEntries(): Promise<LedgerEntry[]> {
+    await ledger.load();
+    await runExclusive(() => deleter.settleIntents());
+    return ledger.listEntries();
+  }
+
+  function checkEntries(entries: LedgerEntry[]): Promise<void> {
+    const jobIds = entries.map(({ jobId }) => jobId);
+    return forEachBatch(jobIds, PAIRS_PER_LOOKUP, (batch) =>
+      runExclusive(() => checkPairs(context, ledger, batch, 'review')),
+    );
+  }
+
+  /**
+   * After the retention period a pair needs a check only if its original was restored in time, or
+   * if the totals depend on which of several copies remain.
+   */
+  async function omitExpiredEntries(entries: LedgerEntry[]): Promise<LedgerEntry[]> {
     const expiredIds = entries
       .filter((entry) => isRetentionOver(entry, now()))
-      .map((entry) => entry.original.assetId);
+      .map((entry) => entry.original.assetId)
+      .filter((assetId) => ledger.getCopyJobIds(assetId).length === 1);
     const lookups = expiredIds.length > 0 ? await services.library.lookUpAssets(expiredIds) : [];
-    const goneIds = new Set(
+    const absentIds = new Set(
       lookups.filter(({ presence }) => presence !== 'present').map(({ id }) => id),
     );
-    return entries
-      .filter(({ original }) => !goneIds.has(original.assetId))
-      .map(({ jobId }) => jobId);
+    return entries.filter(({ original }) => !absentIds.has(original.assetId));
   }
 
   async function refreshReview(): Promise<void> {
-    await ledger.load();
-    await runExclusive(() => deleter.settleIntents());
-    const entries = ledger.listRecords().map((record) => record.entry);
+    const entries = await loadEntries();
+    await checkEntries(await mapBatches(entries, PAIRS_PER_LOOKUP, omitExpiredEntries));
+    await spaceTracker.detectFreedSpace();
+    hasRefreshed = true;
+    await commitChanges();
+
+    // Last, because a read-back can take minutes: it may have to download a video.
     for (const { jobId, readBack } of entries) {
       if (readBack === 'pending') await readBackCopy(context, ledger, jobId);
     }
-    const jobIds = await mapBatches(entries, PAIRS_PER_LOOKUP, selectPairsToCheck);
-    await forEachBatch(jobIds, PAIRS_PER_LOOKUP, (batch) =>
-      runExclusive(() => checkPairs(context, ledger, batch, 'review')),
-    );
-    await spaceTracker.detectFreedSpace();
-    hasRefreshed = true;
-    await ledger.commitChanges();
   }
 
   ledger.changes.subscribe(() => {
@@ -73,17 +92,26 @@ export function createLedgerService(
     getEntry: (jobId) => ledger.findRecord(jobId)?.entry,
     getReview() {
       if (hasRefreshed && isReviewStale) {
-        review = buildReview(ledger, review, now());
+        review = buildReview(ledger, review);
         isReviewStale = false;
       }
       return review;
     },
+    getRestoreAlerts: () => restoreAlerts,
+    async refreshRestoreAlerts() {
+      const entries = await loadEntries();
+      await checkEntries(entries.filter((entry) => canRestoreOriginal(entry, now())));
+      await commitChanges();
+    },
     refreshReview,
-    deleteOriginals: (items) => runExclusive(() => deleter.deleteOriginals(items)),
-    async dismissEntry(jobId) {
-      if (!(await ledger.readRecord(jobId))) return;
-      ledger.updateRecord(jobId, {}, { isDismissed: true });
-      await ledger.commitChanges();
+    deleteOriginals: (items) =>
+      runExclusive(() => deleter.deleteOriginals(items)).finally(commitChanges),
+    async dismissEntries(jobIds) {
+      await ledger.load();
+      for (const jobId of jobIds) {
+        if (ledger.findRecord(jobId)) ledger.updateRecord(jobId, {}, { isDismissed: true });
+      }
+      await commitChanges();
     },
   };
 }

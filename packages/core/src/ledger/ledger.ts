@@ -7,7 +7,7 @@ import {
 
 import type { EngineContext } from '../engine/context';
 import { createRecordTable, memoizeLoad, type RecordTable } from '../storage';
-import { LEDGER_FORMAT, type LedgerRecord } from './ledger-record';
+import { isOriginalDeleted, LEDGER_FORMAT, type LedgerRecord } from './ledger-record';
 
 /** What the library last said about a pair. Never stored. */
 export interface PairStatus {
@@ -23,6 +23,9 @@ export class Ledger {
   /** Reads every stored record, once. Records can be added and updated before that. */
   readonly load = memoizeLoad(() => this.readAllRecords());
 
+  /** By job id, so that a save and a refresh of the review share one read-back. */
+  readonly activeReadBacks = new Map<string, Promise<void>>();
+
   private readonly table: RecordTable<LedgerRecord>;
   private readonly records = new Map<string, LedgerRecord>();
   private readonly statuses = new Map<string, PairStatus>();
@@ -36,6 +39,10 @@ export class Ledger {
 
   listRecords(): LedgerRecord[] {
     return [...this.records.values()];
+  }
+
+  listEntries(): LedgerEntry[] {
+    return this.listRecords().map((record) => record.entry);
   }
 
   findRecord(jobId: string): LedgerRecord | undefined {
@@ -60,12 +67,26 @@ export class Ledger {
     return this.jobIdsByOriginalId.get(assetId) ?? [];
   }
 
+  /** One entry for each copy of this asset. */
+  listEntriesOfOriginal(assetId: string): LedgerEntry[] {
+    return this.getCopyJobIds(assetId).map((jobId) => this.getRecord(jobId).entry);
+  }
+
+  /** Pare has deleted this asset as the original of a pair. */
+  isDeleted(assetId: string): boolean {
+    return this.listEntriesOfOriginal(assetId).some(isOriginalDeleted);
+  }
+
   isCompressed(assetId: string): boolean {
     return this.jobIdsByOriginalId.has(assetId) || this.copyAssetIds.has(assetId);
   }
 
   findStatus(jobId: string): PairStatus | undefined {
     return this.statuses.get(jobId);
+  }
+
+  isCopyMissing(jobId: string): boolean {
+    return this.findStatus(jobId)?.copyPresence === 'missing';
   }
 
   getBlocker(jobId: string): DeletionBlocker | null {

@@ -7,7 +7,7 @@ import {
   type ReadBackState,
 } from '@pare/contracts';
 
-import { logFailure } from '../diagnostics';
+import { createFailureLogger } from '../diagnostics';
 import type { EngineContext } from '../engine/context';
 import { checkPairs } from './check-pairs';
 import { isSameFingerprint } from './fingerprint';
@@ -59,16 +59,8 @@ async function verifySavedFile(
   }
 }
 
-/**
- * Reads a saved copy back from the library, then holds its attributes against the original's.
- * Never rejects: a copy that cannot be read stays `pending` for the next review.
- */
-export async function readBackCopy(
-  context: EngineContext,
-  ledger: Ledger,
-  jobId: string,
-): Promise<void> {
-  const logError = logFailure(context.log, 'read-back-error');
+async function runReadBack(context: EngineContext, ledger: Ledger, jobId: string): Promise<void> {
+  const logError = createFailureLogger(context.log, 'read-back-error');
   const readBack = await verifySavedFile(context, ledger.getRecord(jobId)).catch(
     (error: unknown): ReadBackState => {
       logError(error);
@@ -82,4 +74,23 @@ export async function readBackCopy(
   await checkPairs(context, ledger, [jobId], 'carry').catch(logError);
   ledger.updateRecord(jobId, { readBack }, { pendingReadBack: null });
   await ledger.commitChanges();
+}
+
+/**
+ * Reads a saved copy back from the library, then compares its attributes with the original's.
+ * Never rejects: a copy that cannot be read stays `pending` for the next review.
+ */
+export async function readBackCopy(
+  context: EngineContext,
+  ledger: Ledger,
+  jobId: string,
+): Promise<void> {
+  // A verified pair may be in the middle of a deletion, whose check this one would overwrite.
+  if (ledger.getRecord(jobId).entry.readBack !== 'pending') return;
+  const { activeReadBacks } = ledger;
+  const readBack =
+    activeReadBacks.get(jobId) ??
+    runReadBack(context, ledger, jobId).finally(() => activeReadBacks.delete(jobId));
+  activeReadBacks.set(jobId, readBack);
+  await readBack;
 }

@@ -1,4 +1,6 @@
+import { createFailureLogger } from '../diagnostics';
 import type { EngineContext } from '../engine/context';
+import { readWorkDirectorySize } from '../engine/work-files';
 import type { Ledger } from './ledger';
 import { isOriginalDeleted, isRetentionOver, type LedgerRecord } from './ledger-record';
 
@@ -36,16 +38,18 @@ export class SpaceTracker {
   constructor(
     private readonly context: EngineContext,
     private readonly ledger: Ledger,
-    private readonly getUnsavedBytes: () => number,
   ) {}
 
-  /** Free space plus Pare's outputs and copies, so that its own work does not move the figure. */
+  /** Free space plus Pare's work files and copies, so that its own work does not move the figure. */
   async readAdjustedFreeBytes(): Promise<number | null> {
-    const freeBytes = await this.context.system.readFreeBytes();
-    if (freeBytes === null) return null;
-    return this.ledger
-      .listRecords()
-      .reduce((total, { entry }) => total + entry.copy.bytes, freeBytes + this.getUnsavedBytes());
+    const { system, services, log } = this.context;
+    const [freeBytes, workBytes] = await Promise.all([
+      system.readFreeBytes(),
+      readWorkDirectorySize(services.files).catch(createFailureLogger(log, 'space-check-failed')),
+    ]);
+    if (freeBytes === null || workBytes === undefined) return null;
+    const copyBytes = this.ledger.listEntries().reduce((total, { copy }) => total + copy.bytes, 0);
+    return freeBytes + workBytes + copyBytes;
   }
 
   /** Looks only at records in memory, so it does nothing before the ledger is loaded. */

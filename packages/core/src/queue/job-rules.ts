@@ -24,21 +24,22 @@ export function toErrorFields(error: unknown): Partial<Job> {
 /** Auto-save and Save all leave such a copy for the user to judge. */
 export function needsComparison(job: Job): boolean {
   if (job.state !== 'encoded' || job.outputBytes === null) return false;
-  const savesTooLittle = job.sourceBytes - job.outputBytes < job.sourceBytes * MIN_AUTO_SAVE_SAVING;
-  return savesTooLittle || job.report?.quality?.isLowQuality === true;
+  const isBelowMinSaving =
+    job.sourceBytes - job.outputBytes < job.sourceBytes * MIN_AUTO_SAVE_SAVING;
+  return isBelowMinSaving || job.report?.quality?.isLowQuality === true;
 }
 
-export function canSaveUnseen(job: Job): boolean {
+export function canSaveWithoutComparison(job: Job): boolean {
   return job.state === 'encoded' && !needsComparison(job);
 }
 
 /** A save that has failed is repeated only when the user asks. */
 export function canAutoSave(job: Job): boolean {
-  return canSaveUnseen(job) && job.error === null;
+  return canSaveWithoutComparison(job) && job.error === null;
 }
 
 /** The library cannot tell yet whether the job's copy was saved. */
-export function isParked(job: Job): boolean {
+export function hasUnresolvedSave(job: Job): boolean {
   return job.state === 'saving' && job.error !== null;
 }
 

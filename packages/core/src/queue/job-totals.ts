@@ -1,6 +1,6 @@
 import { type Job, JOB_STATES, type JobState } from '@pare/contracts';
 
-import { canAutoSave, canSaveUnseen, isParked } from './job-rules';
+import { canAutoSave, canSaveWithoutComparison, hasUnresolvedSave } from './job-rules';
 import { LIVE_STATES, REMAINING_STATES } from './job-transitions';
 
 /** Running sums over a queue's jobs, so that no change of a job has to visit the others. */
@@ -13,7 +13,8 @@ export class JobTotals {
   remainingCount = 0;
   saveAllCount = 0;
   autoSaveCount = 0;
-  parkedCount = 0;
+  unresolvedSaveCount = 0;
+  failedSaveCount = 0;
   sourceBytes = 0;
   remainingSourceBytes = 0;
   unsavedOutputBytes = 0;
@@ -32,15 +33,18 @@ export class JobTotals {
     this.countByState[state] += sign;
     this.sourceBytes += sign * sourceBytes;
     if (LIVE_STATES.includes(state)) this.liveCount += sign;
-    if (canSaveUnseen(job)) this.saveAllCount += sign;
+    if (canSaveWithoutComparison(job)) this.saveAllCount += sign;
     if (canAutoSave(job)) this.autoSaveCount += sign;
-    if (isParked(job)) this.parkedCount += sign;
+    if (hasUnresolvedSave(job)) this.unresolvedSaveCount += sign;
+    if (job.error !== null && state !== 'failed') this.failedSaveCount += sign;
     if (REMAINING_STATES.includes(state)) {
       this.remainingCount += sign;
       this.remainingSourceBytes += sign * sourceBytes;
     }
     if (outputBytes === null || state === 'discarded') return;
-    this.savedBytes += sign * (sourceBytes - outputBytes);
-    if (state !== 'saved') this.unsavedOutputBytes += sign * outputBytes;
+    // A copy that is larger than its source costs nothing unless the user saves it.
+    if (state === 'saved' || outputBytes < sourceBytes) {
+      this.savedBytes += sign * (sourceBytes - outputBytes);
+    }
   }
 }

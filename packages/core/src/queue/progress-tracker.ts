@@ -80,6 +80,7 @@ export class ProgressTracker {
       countByState: { ...countByState },
       remainingCount,
       saveAllCount,
+      errorCount: countByState.failed + totals.failedSaveCount,
       progress: remainingCount === 0 ? 1 : (sourceBytes - remainingBytes) / (sourceBytes || 1),
       remainingSec: bytesPerSec === null ? null : remainingBytes / bytesPerSec,
       savedBytes,

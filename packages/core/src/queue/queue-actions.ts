@@ -4,7 +4,7 @@ import type { EngineContext } from '../engine/context';
 import { removeWorkFile } from '../engine/work-files';
 import type { Ledger } from '../ledger';
 import type { CopySaver } from '../saving/copy-saver';
-import { canSaveUnseen, isParked, NO_ERROR, REQUEUED } from './job-rules';
+import { canSaveWithoutComparison, hasUnresolvedSave, NO_ERROR, REQUEUED } from './job-rules';
 import type { JobRunner } from './job-runner';
 import { canTransition, REMAINING_STATES } from './job-transitions';
 import type { QueueLoader } from './queue-loader';
@@ -121,7 +121,7 @@ export function createQueueActions(
       await retryJobs(model?.queue.jobIds ?? []);
     },
     saveAll: (queueId) =>
-      saveJobs(registry.findModel(queueId)?.listJobs().filter(canSaveUnseen) ?? []),
+      saveJobs(registry.findModel(queueId)?.listJobs().filter(canSaveWithoutComparison) ?? []),
     async clearFinishedQueues() {
       await loader.loadHistory();
       for (const model of registry.listModels()) {
@@ -139,7 +139,7 @@ export function createQueueActions(
     saveJob: (jobId) => saver.saveJob(jobId).finally(commitChanges),
     async discardJob(jobId) {
       const job = registry.findJob(jobId);
-      if (!job || (job.state !== 'encoded' && !isParked(job))) return;
+      if (!job || (job.state !== 'encoded' && !hasUnresolvedSave(job))) return;
       registry.updateJob(jobId, { ...NO_ERROR, state: 'discarded', tempOutputPath: null });
       await commitChanges();
       await removeWorkFile(context, job.tempOutputPath);

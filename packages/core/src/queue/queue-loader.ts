@@ -59,7 +59,7 @@ export class QueueLoader {
 
   private async loadQueueRecords(queueIds: string[], isListedAsOpen: boolean): Promise<void> {
     const { registry } = this;
-    const lostModels: QueueModel[] = [];
+    const replacementModels: QueueModel[] = [];
     for (const [index, record] of (await registry.storage.readQueues(queueIds)).entries()) {
       const model = record
         ? new QueueModel(record.queue, record)
@@ -68,10 +68,10 @@ export class QueueLoader {
         registry.registerJobs(model, await registry.storage.readJobs(model.id));
       }
       registry.registerQueue(model, isListedAsOpen);
-      if (!record) lostModels.push(model);
+      if (!record) replacementModels.push(model);
     }
     // Only now may anything be written: a write can replace the index with the queues known so far.
-    lostModels.forEach((model) => this.storeReplacement(model));
+    replacementModels.forEach((model) => this.storeReplacement(model));
   }
 
   private createReplacementModel(queueId: string): QueueModel {

@@ -62,21 +62,24 @@ export class QueueModel {
 
   replaceJobRecord(record: JobRecord): void {
     const index = this.getJobIndex(record.job.id);
-    this.totals.removeJob(this.records[index].job);
+    const previousJob = this.records[index].job;
+    this.totals.removeJob(previousJob);
     this.totals.addJob(record.job);
     this.records[index] = record;
     this.firstPendingIndex = Math.min(this.firstPendingIndex, index);
-    this.displayedJobs = null;
+    this.replaceDisplayedJob(previousJob, record.job);
   }
 
   /** In queue order, but with the copies that need a look first. */
   listJobs(): readonly Job[] {
     if (!this.displayedJobs) {
-      const doubtfulJobs: Job[] = [];
+      const jobsToCompare: Job[] = [];
       const otherJobs: Job[] = [];
-      for (const { job } of this.records)
-        (needsComparison(job) ? doubtfulJobs : otherJobs).push(job);
-      this.displayedJobs = doubtfulJobs.concat(otherJobs);
+      for (const { job } of this.records) {
+        if (needsComparison(job)) jobsToCompare.push(job);
+        else otherJobs.push(job);
+      }
+      this.displayedJobs = jobsToCompare.concat(otherJobs);
     }
     return this.displayedJobs;
   }
@@ -91,6 +94,17 @@ export class QueueModel {
       if (!isPending && index === this.firstPendingIndex) this.firstPendingIndex += 1;
     }
     return undefined;
+  }
+
+  /** Copying the array natively is far cheaper than ordering 10,000 jobs again in an interpreter. */
+  private replaceDisplayedJob(previousJob: Job, job: Job): void {
+    if (!this.displayedJobs || needsComparison(previousJob) !== needsComparison(job)) {
+      this.displayedJobs = null;
+      return;
+    }
+    const jobs = this.displayedJobs.slice();
+    jobs[jobs.indexOf(previousJob)] = job;
+    this.displayedJobs = jobs;
   }
 
   private getJobIndex(jobId: string): number {

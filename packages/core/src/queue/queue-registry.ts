@@ -67,10 +67,6 @@ export class QueueRegistry {
     return this.liveSourceIds.has(assetId);
   }
 
-  getUnsavedBytes(): number {
-    return this.listOpenModels().reduce((sum, model) => sum + model.totals.unsavedOutputBytes, 0);
-  }
-
   /** Makes a queue known without storing anything. */
   registerQueue(model: QueueModel, isListedAsOpen: boolean): void {
     this.models.set(model.id, model);

@@ -45,10 +45,10 @@ export class Scheduler {
     const { system, tasks, writes } = this.context;
     const models = this.dependencies.registry.listOpenModels();
     for (const model of models) {
-      const { countByState, parkedCount } = model.totals;
+      const { countByState, unresolvedSaveCount } = model.totals;
       const status = getNextStatus(model.queue, {
         hasPendingJobs: model.hasPendingJobs,
-        isSaving: countByState.saving > parkedCount,
+        isSaving: countByState.saving > unresolvedSaveCount,
         hasAccess: system.hasAccess(),
         isForeground: system.getStatus().isForeground,
       });
@@ -87,7 +87,7 @@ export class Scheduler {
     if (this.spaceTimerId === undefined) return;
     clearTimeout(this.spaceTimerId);
     this.spaceTimerId = undefined;
-    this.context.tasks.trackTask(this.liftSpacePauses(), 'space-check-failed');
+    this.context.tasks.trackTask(this.resumeQueuesThatFit(), 'space-check-failed');
   }
 
   dispose(): void {
@@ -98,7 +98,7 @@ export class Scheduler {
     this.setKeepAwake(false);
   }
 
-  private async liftSpacePauses(): Promise<void> {
+  private async resumeQueuesThatFit(): Promise<void> {
     const { system } = this.context;
     const freeBytes = await system.readFreeBytes();
     for (const model of this.dependencies.registry.listOpenModels()) {
@@ -131,8 +131,8 @@ export class Scheduler {
 
   private async runNextJob(model: QueueModel): Promise<void> {
     const { runner, saver } = this.dependencies;
-    const isShortOfSpace = model.shortageOutputRatio !== null;
-    const freeBytes = isShortOfSpace ? await this.context.system.readFreeBytes() : null;
+    const hasSpaceShortage = model.shortageOutputRatio !== null;
+    const freeBytes = hasSpaceShortage ? await this.context.system.readFreeBytes() : null;
     if (model !== this.findRunnableQueue()) return;
 
     const job = findFittingJob(model, freeBytes);

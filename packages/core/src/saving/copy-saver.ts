@@ -4,7 +4,13 @@ import pLimit from 'p-limit';
 import type { EngineContext } from '../engine/context';
 import { removeWorkFile } from '../engine/work-files';
 import { type Ledger, readBackCopy } from '../ledger';
-import { isParked, NO_ERROR, NO_OUTPUT, REQUEUED, toErrorFields } from '../queue/job-rules';
+import {
+  hasUnresolvedSave,
+  NO_ERROR,
+  NO_OUTPUT,
+  REQUEUED,
+  toErrorFields,
+} from '../queue/job-rules';
 import type { QueueRegistry } from '../queue/queue-registry';
 import type { SaveIntent } from '../queue/records';
 import { forEachBatch } from '../storage';
@@ -36,11 +42,12 @@ export class CopySaver {
   /** Resolves after the read-back. A second call for the same job shares the first one's result. */
   async saveJob(jobId: string): Promise<void> {
     const job = this.registry.findJob(jobId);
-    if (this.isDisposed || !job || (job.state !== 'encoded' && !isParked(job))) {
+    if (this.isDisposed || !job || (job.state !== 'encoded' && !hasUnresolvedSave(job))) {
       return this.activeSaves.get(jobId);
     }
-    this.registry.updateJob(jobId, { ...NO_ERROR, state: 'saving' });
-    const save = this.runExclusive(() => this.saveOrSettle(jobId)).then(() =>
+    const recordChanges = job.error === null ? {} : { crashCount: 0 };
+    this.registry.updateJob(jobId, { ...NO_ERROR, state: 'saving' }, recordChanges);
+    const save = this.runExclusive(() => this.executeSave(jobId)).then(() =>
       readBackCopy(this.context, this.ledger, jobId),
     );
     this.activeSaves.set(jobId, save);
@@ -72,7 +79,7 @@ export class CopySaver {
   /** For when access has been granted: takes up the saves that were waiting for it. */
   settleBlockedJobs(): void {
     for (const job of this.registry.listOpenModels().flatMap((model) => model.listJobs())) {
-      if (isParked(job) || (job.state === 'encoded' && job.error === 'access-denied')) {
+      if (hasUnresolvedSave(job) || (job.state === 'encoded' && job.error === 'access-denied')) {
         this.context.tasks.trackTask(this.settleJob(job.id, null), 'save-failed');
       }
     }
@@ -82,7 +89,7 @@ export class CopySaver {
     this.isDisposed = true;
   }
 
-  private async saveOrSettle(jobId: string): Promise<void> {
+  private async executeSave(jobId: string): Promise<void> {
     try {
       if (await this.adoptCopy(jobId)) return;
       await this.saveCopy(jobId).catch((error: unknown) => {
@@ -129,7 +136,7 @@ export class CopySaver {
     return true;
   }
 
-  /** Resolves with whether the job is saved. Parks it if the library cannot tell. */
+  /** Resolves with whether the job is saved. It stays `saving` if the library cannot tell. */
   private async settleIntent(jobId: string, cause: unknown): Promise<boolean> {
     const { context, registry } = this;
     const { job } = registry.getJobRecord(jobId);
@@ -139,7 +146,7 @@ export class CopySaver {
       changes = getUnsavedChanges(cause, await hasOutputFile(context, job));
     } catch (error) {
       changes = toErrorFields(error);
-      context.log.recordEvent('save-parked', { error: getErrorCode(error) });
+      context.log.recordEvent('save-unresolved', { error: getErrorCode(error) });
     }
     registry.updateJob(jobId, changes);
     await context.writes.tryFlush();

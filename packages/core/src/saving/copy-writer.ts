@@ -1,13 +1,8 @@
-import {
-  APP_ALBUM_TITLE,
-  type AssetSnapshot,
-  getErrorCode,
-  type Job,
-  PareError,
-} from '@pare/contracts';
+import { APP_ALBUM_TITLE, type AssetSnapshot, type Job, PareError } from '@pare/contracts';
 
-import { logFailure } from '../diagnostics';
+import { createFailureLogger } from '../diagnostics';
 import type { EngineContext } from '../engine/context';
+import { readWorkFileSize } from '../engine/work-files';
 import { isSameFingerprint, toWritableAttributes } from '../ledger';
 import type { JobRecord, SaveIntent } from '../queue/records';
 import { createCopyFileName, createCopyToken } from './copy-file-name';
@@ -15,13 +10,7 @@ import { createCopyFileName, createCopyToken } from './copy-file-name';
 /** Also `false` for a file that a power cut has truncated. */
 export async function hasOutputFile({ services }: EngineContext, job: Job): Promise<boolean> {
   if (job.tempOutputPath === null) return false;
-  try {
-    const uri = await services.files.resolveUri(job.tempOutputPath);
-    return (await services.files.getSize(uri)) === job.outputBytes;
-  } catch (error) {
-    if (getErrorCode(error) === 'file-missing') return false;
-    throw error;
-  }
+  return (await readWorkFileSize(services.files, job.tempOutputPath)) === job.outputBytes;
 }
 
 async function ensureAppAlbum({ services, settings, log }: EngineContext): Promise<string | null> {
@@ -29,7 +18,7 @@ async function ensureAppAlbum({ services, settings, log }: EngineContext): Promi
   const albumId = await services.library.ensureAlbum(knownId, APP_ALBUM_TITLE);
   if (albumId !== null && albumId !== knownId) {
     // Without the id, the next save finds the album by its title.
-    await settings.setAlbumId(albumId).catch(logFailure(log, 'store-write-failed'));
+    await settings.setAlbumId(albumId).catch(createFailureLogger(log, 'store-write-failed'));
   }
   return albumId;
 }

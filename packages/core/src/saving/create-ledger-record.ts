@@ -30,6 +30,7 @@ export function createLedgerRecord(
       isInAppAlbum,
       deletion: null,
       isSpaceFreed: false,
+      wasRestored: false,
     },
     pendingReadBack: { outputDigest, preset },
     carriedAttributes: { capturedAtMs: null, location: null, isFavorite: false },

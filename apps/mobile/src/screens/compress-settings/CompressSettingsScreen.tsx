@@ -42,7 +42,7 @@ export function CompressSettingsScreen({
   const [isAdding, runAdd] = useBusyAction();
 
   const uncompressedIds = useMemo(
-    () => selectedIds.filter((assetId) => !getEngine().ledger.isCompressed(assetId)),
+    () => selectedIds.filter((assetId) => !getEngine().libraryIndex.isCompressed(assetId)),
     [selectedIds],
   );
   const compressedCount = selectedIds.length - uncompressedIds.length;

@@ -7,8 +7,8 @@ import { runAction } from '../../stores/toast-store';
 
 function countFailuresByCode(jobs: readonly Job[]): Map<ErrorCode, number> {
   const counts = new Map<ErrorCode, number>();
-  for (const { state, error } of jobs) {
-    if (state === 'failed' && error !== null) {
+  for (const { error } of jobs) {
+    if (error !== null) {
       counts.set(error, (counts.get(error) ?? 0) + 1);
     }
   }
@@ -23,7 +23,7 @@ interface FailureBannerProps {
 export function FailureBanner({ queueId, jobs }: FailureBannerProps): ReactElement | null {
   const { t } = useTranslation(['queue', 'common']);
   const failedCount = useEngineState(
-    (engine) => engine.queues.getQueueSummary(queueId)?.countByState.failed ?? 0,
+    (engine) => engine.queues.getQueueSummary(queueId)?.errorCount ?? 0,
   );
   if (failedCount === 0) {
     return null;

@@ -1,10 +1,10 @@
-import type { JobState } from '@pare/contracts';
+import type { Job, JobState } from '@pare/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { useAppNavigation } from '../../navigation/routes';
-import { getEngine, useEngineState } from '../../stores/engine-store';
+import { getEngine, getRuntime, useEngineState } from '../../stores/engine-store';
 import { runAction } from '../../stores/toast-store';
 import { formatFileName } from '../../utils/format';
 import { JobSummary } from './JobSummary';
@@ -13,6 +13,7 @@ const ACTION_STYLES = {
   compare: { icon: 'compare', tone: 'action' },
   save: { icon: 'tray-arrow-down', tone: 'saving' },
   retry: { icon: 'refresh', tone: 'action' },
+  allowAccess: { icon: 'lock-open-outline', tone: 'action' },
   otherSettings: { icon: 'tune-variant', tone: 'action' },
   discard: { icon: 'close', tone: 'danger' },
   cancel: { icon: 'close', tone: 'danger' },
@@ -26,13 +27,19 @@ const ACTIONS_BY_STATE: Record<JobState, JobAction[]> = {
   encoding: ['cancel'],
   paused: ['otherSettings', 'cancel'],
   encoded: ['compare', 'save', 'otherSettings', 'discard'],
-  saving: ['retry'],
+  saving: [],
   saved: ['compare', 'otherSettings'],
   discarded: ['otherSettings'],
   cancelled: ['otherSettings'],
   skipped: ['otherSettings'],
-  failed: ['retry', 'otherSettings'],
+  failed: ['retry', 'otherSettings', 'cancel'],
 };
+
+function getActions({ state, error }: Job): JobAction[] {
+  const isSaveUnresolved = state === 'saving' && error !== null;
+  const actions: JobAction[] = isSaveUnresolved ? ['retry', 'discard'] : ACTIONS_BY_STATE[state];
+  return error === 'access-denied' ? ['allowAccess', ...actions] : actions;
+}
 
 interface JobActionSheetProps {
   jobId: string;
@@ -52,6 +59,7 @@ export function JobActionSheet({ jobId, onHidden }: JobActionSheetProps): ReactE
     compare: () => navigation.navigate('Compare', { jobId }),
     save: () => runAction(queues.saveJob(jobId)),
     retry: () => runAction(queues.retryJob(jobId)),
+    allowAccess: () => runAction(getRuntime().services.device.openSystemSettings()),
     otherSettings: () =>
       navigation.navigate('CompressSettings', {
         assetIds: [job.sourceAssetId],
@@ -61,7 +69,7 @@ export function JobActionSheet({ jobId, onHidden }: JobActionSheetProps): ReactE
     cancel: () => runAction(queues.cancelJob(jobId)),
   };
 
-  const actions = ACTIONS_BY_STATE[job.state].map((id) => ({
+  const actions = getActions(job).map((id) => ({
     ...ACTION_STYLES[id],
     id,
     title: t(`job.actions.${id}`),

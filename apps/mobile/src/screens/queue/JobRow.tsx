@@ -15,7 +15,7 @@ import { runAction } from '../../stores/toast-store';
 import { formatFileName, formatPercent } from '../../utils/format';
 import { JobSummary } from './JobSummary';
 
-const STATE_TONES: Record<JobState, Tone> = {
+const STATE_TONES: Record<JobState | 'saveFailed', Tone> = {
   queued: 'muted',
   fetching: 'action',
   encoding: 'action',
@@ -27,6 +27,7 @@ const STATE_TONES: Record<JobState, Tone> = {
   cancelled: 'muted',
   skipped: 'caution',
   failed: 'danger',
+  saveFailed: 'danger',
 };
 
 interface JobRowProps {
@@ -39,6 +40,7 @@ export const JobRow = memo(function JobRow({ job, onShowActions }: JobRowProps):
   const navigation = useAppNavigation();
   const progress = useEngineState((engine) => engine.queues.getJobProgress(job.id));
   const name = formatFileName(job.sourceFileName);
+  const displayState = job.error !== null && job.state !== 'failed' ? 'saveFailed' : job.state;
 
   function handlePress(): void {
     if (job.state === 'encoded' || job.state === 'saved') {
@@ -63,8 +65,8 @@ export const JobRow = memo(function JobRow({ job, onShowActions }: JobRowProps):
               <JobSummary job={job} />
             </View>
             <Pill
-              tone={STATE_TONES[job.state]}
-              label={t(`job.states.${job.state}`, { percent: formatPercent(progress) })}
+              tone={STATE_TONES[displayState]}
+              label={t(`job.states.${displayState}`, { percent: formatPercent(progress) })}
             />
           </View>
           {(job.state === 'fetching' || job.state === 'encoding') && (

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { getEngine } from '../../stores/engine-store';
 import { formatDate } from '../../utils/format';
 import { getPresetName } from '../../utils/get-preset-name';
+import { countUnsavedCopies } from './is-queue-open';
 
 const STATE_ICONS: Record<QueueState, Pick<ListRowProps, 'icon' | 'tone'>> = {
   draft: { icon: 'tray-full', tone: 'action' },
@@ -21,6 +22,14 @@ export function OtherQueues({ queues }: { queues: readonly Queue[] }): ReactElem
   const { t } = useTranslation(['queue', 'common']);
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
+
+  function describeState(queue: Queue): string {
+    const count = countUnsavedCopies(queue);
+    return queue.state === 'finished' && count > 0
+      ? t('unsavedCopies', { count })
+      : t(`states.${queue.state}`);
+  }
+
   return (
     <>
       <IconButton
@@ -38,7 +47,7 @@ export function OtherQueues({ queues }: { queues: readonly Queue[] }): ReactElem
             ...STATE_ICONS[queue.state],
             id: queue.id,
             title: `${t('common:itemCount', { count: getEngine().queues.getQueueSummary(queue.id)?.jobCount ?? 0 })} · ${getPresetName(queue.presetSnapshot)}`,
-            subtitle: `${t(`states.${queue.state}`)} · ${formatDate(Date.parse(queue.createdAt), 'dateTime')}`,
+            subtitle: `${describeState(queue)} · ${formatDate(Date.parse(queue.createdAt), 'dateTime')}`,
             onPress: () => navigation.popTo('Home', { tab: 'queue', queueId: queue.id }),
           }))}
         />

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { getRuntime, useEngineState } from '../../stores/engine-store';
 import { usePauseNoticeStore } from '../../stores/pause-notice-store';
 import { runAction } from '../../stores/toast-store';
+import { isQueueOpen } from './is-queue-open';
 
 function SpaceBanner({ queueId }: { queueId: string }): ReactElement {
   const { t } = useTranslation('queue');
@@ -44,7 +45,7 @@ interface QueueBannersProps {
 export function QueueBanners({ queue, otherQueues }: QueueBannersProps): ReactElement {
   const { t } = useTranslation('queue');
   const navigation = useAppNavigation();
-  const unfinishedQueues = otherQueues.filter(({ state }) => state !== 'finished');
+  const openQueues = otherQueues.filter(isQueueOpen);
   const isPauseNoticeVisible = usePauseNoticeStore((state) => state.isVisible);
   const isAccessLimited = useEngineState((engine) => engine.access.getAccess() === 'limited');
   return (
@@ -58,16 +59,15 @@ export function QueueBanners({ queue, otherQueues }: QueueBannersProps): ReactEl
         />
       )}
       {queue.pauseReason === 'space' && <SpaceBanner queueId={queue.id} />}
-      {unfinishedQueues.length > 0 && (
+      {openQueues.length > 0 && (
         <Banner
           icon="tray-full"
           tone="action"
-          title={t('banners.unfinished', { count: unfinishedQueues.length })}
+          title={t('banners.unfinished', { count: openQueues.length })}
           actions={[
             {
               label: t('banners.showUnfinished'),
-              onPress: () =>
-                navigation.popTo('Home', { tab: 'queue', queueId: unfinishedQueues[0].id }),
+              onPress: () => navigation.popTo('Home', { tab: 'queue', queueId: openQueues[0].id }),
             },
           ]}
         />

@@ -7,12 +7,14 @@ import { LargeTitle } from '../../components/LargeTitle';
 import { pageStyles } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/routes';
 import { useEngineState } from '../../stores/engine-store';
+import { isQueueOpen } from './is-queue-open';
 import { QueueDetails } from './QueueDetails';
 
 function findActiveQueue(queues: readonly Queue[]): Queue | undefined {
   return (
     queues.find(({ state }) => state === 'running') ??
-    queues.find(({ state }) => state !== 'finished')
+    queues.find(({ state }) => state !== 'finished') ??
+    queues.find(isQueueOpen)
   );
 }
 

@@ -49,6 +49,9 @@ export function describeJobProblem(job: Job): { text: string; tone: Tone } | nul
       .join(t('listSeparator'));
     return { text: t('queue:job.mismatch', { properties }), tone: 'danger' };
   }
+  if (job.error !== null && job.state === 'saving') {
+    return { text: t('queue:job.saveUnresolved'), tone: 'danger' };
+  }
   if (job.error !== null) {
     return { text: t(`errors.${job.error}`), tone: 'danger' };
   }

@@ -1,4 +1,4 @@
-import type { DeletionBlocker, ReviewItem } from '@pare/contracts';
+import type { ReviewItem } from '@pare/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { getRuntime } from '../../stores/engine-store';
 import { runAction } from '../../stores/toast-store';
 import { formatFileName } from '../../utils/format';
+import { getPairProblem, type PairProblem } from './get-pair-problem';
 
 const ACTION_ICONS = {
   compare: 'compare',
@@ -18,14 +19,14 @@ const ACTION_ICONS = {
 
 type PairAction = keyof typeof ACTION_ICONS;
 
-function getActions(blocker: DeletionBlocker | null): PairAction[] {
-  switch (blocker) {
+function getActions(problem: PairProblem | null): PairAction[] {
+  switch (problem) {
     case null:
       return ['compare', 'compressAgain', 'dismiss'];
     case 'presence-unknown':
       return ['allowAccess', 'checkAgain', 'dismiss'];
-    case 'original-missing':
-      return ['checkAgain', 'dismiss'];
+    case 'copy-failed':
+      return ['compressAgain', 'dismiss'];
     default:
       return ['checkAgain', 'compressAgain', 'dismiss'];
   }
@@ -36,14 +37,12 @@ interface PairActionSheetProps {
   onHidden: () => void;
 }
 
-export function PairActionSheet({
-  item: { entry, blocker },
-  onHidden,
-}: PairActionSheetProps): ReactElement {
+export function PairActionSheet({ item, onHidden }: PairActionSheetProps): ReactElement {
   const { t } = useTranslation('review');
   const navigation = useAppNavigation();
   const { engine, services } = getRuntime();
-  const { jobId, original } = entry;
+  const { jobId, original, copy } = item.entry;
+  const problem = getPairProblem(item);
   const handlers: Record<PairAction, () => void> = {
     compare: () => navigation.navigate('Compare', { jobId }),
     checkAgain: () => runAction(engine.ledger.refreshReview()),
@@ -53,9 +52,9 @@ export function PairActionSheet({
         replacedJobId: jobId,
       }),
     allowAccess: () => runAction(services.device.openSystemSettings()),
-    dismiss: () => runAction(engine.ledger.dismissEntry(jobId)),
+    dismiss: () => runAction(engine.ledger.dismissEntries([jobId])),
   };
-  const actions = getActions(blocker).map((id) => ({
+  const actions = getActions(problem).map((id) => ({
     id,
     icon: ACTION_ICONS[id],
     title: t(`pair.actions.${id}`),
@@ -65,7 +64,9 @@ export function PairActionSheet({
 
   return (
     <ActionSheet title={formatFileName(original.fileName)} actions={actions} onHidden={onHidden}>
-      {blocker !== null && <AppText color="muted">{t(`blockers.${blocker}.text`)}</AppText>}
+      {problem !== null && (
+        <AppText color="muted">{t(`blockers.${problem}.text`, { name: copy.fileName })}</AppText>
+      )}
     </ActionSheet>
   );
 }

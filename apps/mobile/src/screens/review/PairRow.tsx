@@ -17,6 +17,7 @@ import {
 import { describeLosses } from '../../utils/describe-losses';
 import { formatBytes, formatFileName } from '../../utils/format';
 import { Checkbox } from './Checkbox';
+import { getPairProblem } from './get-pair-problem';
 
 function StatusLine({
   icon,
@@ -46,12 +47,13 @@ export const PairRow = memo(function PairRow({ item, onShowActions }: PairRowPro
   const { t } = useTranslation(['review', 'common']);
   const navigation = useAppNavigation();
   const isSelected = useReviewSelectionStore(({ choices }) => isReviewItemSelected(choices, item));
-  const { entry, blocker } = item;
+  const { entry } = item;
+  const problem = getPairProblem(item);
   const name = formatFileName(entry.original.fileName);
 
   return (
-    <View style={[styles.row, blocker !== null && styles.blockedRow]}>
-      {blocker === null && (
+    <View style={[styles.row, problem !== null && styles.blockedRow]}>
+      {problem === null && (
         <Checkbox
           label={t('pair.select', { name })}
           isChecked={isSelected}
@@ -60,7 +62,7 @@ export const PairRow = memo(function PairRow({ item, onShowActions }: PairRowPro
       )}
       <Touchable
         onPress={() =>
-          blocker === null
+          problem === null
             ? navigation.navigate('Compare', { jobId: entry.jobId })
             : onShowActions(item)
         }
@@ -80,13 +82,18 @@ export const PairRow = memo(function PairRow({ item, onShowActions }: PairRowPro
               to: formatBytes(entry.copy.bytes),
             })}
           </AppText>
-          {blocker === null ? (
+          {problem === null ? (
             <StatusLine icon="check-decagram" tone="saving" text={t('pair.verified')} />
           ) : (
-            <StatusLine icon="lock-outline" tone="danger" text={t(`blockers.${blocker}.title`)} />
+            <StatusLine icon="lock-outline" tone="danger" text={t(`blockers.${problem}.title`)} />
           )}
-          {blocker === null && entry.losses.length > 0 && (
+          {problem === null && entry.losses.length > 0 && (
             <StatusLine icon="alert-outline" tone="caution" text={describeLosses(entry.losses)} />
+          )}
+          {entry.wasRestored && (
+            <AppText variant="caption" color="muted">
+              {t('pair.restored')}
+            </AppText>
           )}
           {!entry.isInAppAlbum && (
             <AppText variant="caption" color="muted">

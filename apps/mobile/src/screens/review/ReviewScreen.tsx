@@ -1,22 +1,23 @@
-import type { DeletionOutcome, ReviewItem } from '@pare/contracts';
+import type { ReviewItem } from '@pare/contracts';
 import { spacing } from '@pare/design-tokens';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
-import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { pageStyles } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import { useAppNavigation } from '../../navigation/routes';
 import { getEngine, useEngineState } from '../../stores/engine-store';
 import { runAction } from '../../stores/toast-store';
 import { DeleteButton } from './DeleteButton';
 import { GroupRow } from './GroupRow';
+import { countOutcomes, type OutcomeCount } from './OutcomeBanners';
 import { PairActionSheet } from './PairActionSheet';
 import { PairRow } from './PairRow';
 import { groupReviewItems, type ReviewGroup } from './review-groups';
 import { ReviewHeader } from './ReviewHeader';
+import { ReviewPlaceholder } from './ReviewPlaceholder';
+import { useRefreshOnReturn } from './use-refresh-on-return';
 
 interface ReviewSection extends ReviewGroup {
   data: ReviewItem[];
@@ -50,28 +51,20 @@ function SectionHeader({ section }: { section: ReviewSection }): ReactElement {
 }
 
 export function ReviewScreen(): ReactElement {
-  const { t } = useTranslation('review');
-  const navigation = useAppNavigation();
   const review = useEngineState((engine) => engine.ledger.getReview());
   const sections = useMemo(() => createSections(review.items), [review.items]);
-  const [outcomes, setOutcomes] = useState<DeletionOutcome[]>([]);
+  const [outcomeCounts, setOutcomeCounts] = useState<OutcomeCount[]>([]);
+  const [hasRefreshFailed, setHasRefreshFailed] = useState(false);
   const [actionItem, setActionItem] = useState<ReviewItem | null>(null);
 
-  useFocusEffect(useCallback(() => runAction(getEngine().ledger.refreshReview()), []));
-
-  const placeholder = review.isLoaded ? (
-    <EmptyState
-      icon="check-decagram-outline"
-      title={t('empty.title')}
-      message={t('empty.message')}
-      action={{
-        label: t('empty.action'),
-        onPress: () => navigation.popTo('Home', { tab: 'library' }),
-      }}
-    />
-  ) : (
-    <LoadingState message={t('loading')} />
-  );
+  const refreshReview = useCallback(() => {
+    setHasRefreshFailed(false);
+    const refresh = getEngine().ledger.refreshReview();
+    refresh.catch(() => setHasRefreshFailed(true));
+    runAction(refresh);
+  }, []);
+  useFocusEffect(refreshReview);
+  useRefreshOnReturn(refreshReview);
 
   return (
     <>
@@ -87,13 +80,24 @@ export function ReviewScreen(): ReactElement {
             <PairRow item={item} onShowActions={setActionItem} />
           </CardSegment>
         )}
-        ListHeaderComponent={<ReviewHeader review={review} outcomes={outcomes} />}
-        ListEmptyComponent={placeholder}
+        ListHeaderComponent={<ReviewHeader totals={review.totals} outcomeCounts={outcomeCounts} />}
+        ListEmptyComponent={
+          <ReviewPlaceholder
+            isLoaded={review.isLoaded}
+            hasRefreshFailed={hasRefreshFailed}
+            onRetry={refreshReview}
+          />
+        }
         stickySectionHeadersEnabled={false}
         windowSize={5}
         contentContainerStyle={pageStyles.listContent}
       />
-      {review.items.length > 0 && <DeleteButton items={review.items} onOutcomes={setOutcomes} />}
+      {review.items.length > 0 && (
+        <DeleteButton
+          items={review.items}
+          onOutcomes={(outcomes) => setOutcomeCounts(countOutcomes(outcomes))}
+        />
+      )}
       {actionItem && <PairActionSheet item={actionItem} onHidden={() => setActionItem(null)} />}
     </>
   );

@@ -4,6 +4,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  runQueue,
 } from '../../../../../../test/app';
 import { clearSelection } from '../../../stores/selection-store';
 
@@ -68,6 +69,22 @@ describe('CompressSettingsScreen', () => {
 
     expect(await screen.findByText('HDR (1 item)')).toBeOnTheScreen();
     expect(screen.queryByText('1 item will be skipped')).toBeNull();
+  });
+
+  it('offers Compress again for a copy and its original after a reinstall', async () => {
+    const system = createMemorySystem();
+    const engine = await renderApp(system);
+    await runQueue([system.library.addAsset()]);
+    screen.unmount();
+    await engine.dispose();
+    system.store.entries.clear();
+    clearSelection();
+    await renderApp({ ...system, services: system.launch().services });
+
+    await pressButton('Select all');
+    await pressButton(/^Compress \(/);
+
+    expect(screen.getByText('Compress again')).toBeOnTheScreen();
   });
 
   it('stores edited settings as a named preset', async () => {

@@ -1,0 +1,42 @@
+import { spacing } from '@pare/design-tokens';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { pageStyles } from '../../components/Screen';
+import { useAppNavigation } from '../../navigation/routes';
+import { getEngine, useEngineState } from '../../stores/engine-store';
+import { runAction } from '../../stores/toast-store';
+import { useRefreshOnReturn } from './use-refresh-on-return';
+
+function refreshRestoreAlerts(): void {
+  runAction(getEngine().ledger.refreshRestoreAlerts());
+}
+
+/** For the other tabs: someone who has deleted their originals has no reason to open Review. */
+export function RestoreNotice({ isHidden }: { isHidden: boolean }): ReactElement | null {
+  const { t } = useTranslation('review');
+  const navigation = useAppNavigation();
+  const alertCount = useEngineState((engine) => engine.ledger.getRestoreAlerts().length);
+  useEffect(refreshRestoreAlerts, []);
+  useRefreshOnReturn(refreshRestoreAlerts);
+  if (isHidden || alertCount === 0) {
+    return null;
+  }
+  return (
+    <View style={[pageStyles.column, styles.container]}>
+      <Banner
+        icon="alert-octagon-outline"
+        tone="danger"
+        title={t('restore.title', { count: alertCount })}
+        actions={[
+          { label: t('restore.show'), onPress: () => navigation.popTo('Home', { tab: 'review' }) },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: spacing.sm },
+});
