@@ -72,7 +72,8 @@ export function FilterBar({ query, onChange }: QueryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs },
+  // The chips' touch targets are taller than the chips, and already leave a gap below.
+  bar: { gap: spacing.xs, marginBottom: -spacing.xs },
   // The chips scroll up to the screen's edges, past the page's margins.
   chipScroller: { marginHorizontal: -spacing.lg },
   chips: { gap: 6, paddingHorizontal: spacing.lg },

@@ -73,5 +73,5 @@ export function LibraryHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  header: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });
