@@ -30,7 +30,10 @@ export function HomeTabs({ navigation, route }: ScreenProps<'Home'>): ReactEleme
   return (
     <Screen>
       {/* The library stays mounted, which keeps its filters and scroll position. */}
-      <View style={isLibraryActive ? pageStyles.fill : styles.hidden}>
+      <View
+        aria-hidden={!isLibraryActive}
+        style={isLibraryActive ? pageStyles.fill : styles.hidden}
+      >
         <LibraryScreen isActive={isLibraryActive} />
       </View>
       {tab === 'queue' && <QueueScreen requestedQueueId={queueId} />}
@@ -46,5 +49,9 @@ export function HomeTabs({ navigation, route }: ScreenProps<'Home'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
+  hidden: Platform.select({
+    // `display: 'none'` would unmount the native scroll view, and its position with it.
+    native: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    default: { display: 'none' },
+  }),
 });
