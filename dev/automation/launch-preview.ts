@@ -15,6 +15,8 @@ export interface PreviewOptions extends BrowserContextOptions {
   access?: LibraryAccess;
   /** Served instead of the sandbox's own, as for a library too large to keep on disk. */
   services?: Partial<Services>;
+  /** Added to Chromium's command line. */
+  browserArguments?: string[];
 }
 
 export interface Preview {
@@ -48,11 +50,11 @@ function collectProblems(page: Page, url: string): string[] {
 /** Starts Chromium and a preview server over an empty temporary sandbox. */
 export async function launchPreview(
   pageDirectory: string,
-  { access = 'granted', services, ...contextOptions }: PreviewOptions = {},
+  { access = 'granted', services, browserArguments = [], ...contextOptions }: PreviewOptions = {},
 ): Promise<Preview> {
   const browser = await chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
-    args: ['--disable-gpu', '--autoplay-policy=no-user-gesture-required'],
+    args: ['--disable-gpu', '--autoplay-policy=no-user-gesture-required', ...browserArguments],
   });
   const sandboxDirectory = await mkdtemp(path.join(tmpdir(), 'pare-sandbox-'));
   const sandbox = await openSandbox(sandboxDirectory);
