@@ -1,6 +1,8 @@
 import { openCompare, waitForFullDetail, zoomIn } from '../compare-driver';
 import type { TourContext } from './tour-context';
 
+const FILMSTRIP_THUMBNAIL_COUNT = 8;
+
 async function rotateViewport({ page }: TourContext): Promise<void> {
   const viewport = page.viewportSize();
   if (viewport) {
@@ -14,6 +16,8 @@ async function tourVideo(context: TourContext): Promise<void> {
   await app.tapButton('Next frame');
   await zoomIn(context, 2);
   await waitForFullDetail(context);
+  const thumbnails = app.getControl('slider', 'Clip to compare').locator('img');
+  await thumbnails.nth(FILMSTRIP_THUMBNAIL_COUNT - 1).waitFor({ state: 'attached' });
   await visitState('compare-wipe');
 
   await rotateViewport(context);
