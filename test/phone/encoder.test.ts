@@ -121,6 +121,18 @@ describe('a video', () => {
     expect(await files.listWorkPaths()).toEqual([]);
   });
 
+  it.each(PLATFORMS)('passes verification with a precise location on %s', async (os) => {
+    const location = { latitude: -33.861249, longitude: -70.654751, altitudeMeters: 520.5 };
+    const { startRun, verifyCopy } = await setUpRun(os, { ...CLIP, location });
+    expect(await verifyCopy((await startRun()).uri)).toEqual([]);
+  });
+
+  it('has no location entry that Android cannot hide from other apps', async () => {
+    const { plan } = await setUpRun('android', { ...CLIP, location: SANTIAGO });
+    const keys = createVideoSettings(ANDROID, plan).quickTimeEntries.map(({ key }) => key);
+    expect(keys).toEqual(['com.apple.quicktime.creationdate']);
+  });
+
   it('is stored sideways when its source is tagged 90°', async () => {
     const { plan } = await setUpRun('ios', { ...CLIP, width: 1080, height: 1920 });
     const rotatedPlan = { ...plan, source: { ...plan.source, rotation: 90 } };

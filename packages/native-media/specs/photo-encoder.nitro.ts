@@ -33,7 +33,8 @@ export interface PhotoEncoder extends HybridObject<{ ios: 'swift'; android: 'kot
   /**
    * Writes upright pixels, except with `keepGainMap`, which keeps the source's orientation tag.
    * Rejects with `cancelled`, `interrupted`, `file-missing`, `not-enough-space`, `decode-failed`,
-   * `encode-failed` or, if memory is short, `photo-too-large`, and then leaves no file.
+   * `encode-failed` or, past the memory or Android's texture size, `photo-too-large`, and then
+   * leaves no file.
    */
   encodePhoto(request: PhotoRequest, exif: ArrayBuffer, token: CancellationToken): Promise<void>;
   /**

@@ -163,8 +163,8 @@ export interface PhotoLibrary extends HybridObject<{ ios: 'swift'; android: 'kot
   /**
    * Shows the system prompt, then moves the assets to the recently-deleted area. Resolves with
    * `false` if the user declines, and rejects with `delete-failed` if the system does. Ignores ids
-   * that are not present, and on iOS those synced from a computer. Android takes at most 2,000 ids
-   * a call.
+   * that are not present, on iOS those synced from a computer, and on Android those whose file
+   * changed after it was last scanned. Android takes at most 2,000 ids a call.
    */
   trashAssets(assetIds: string[]): Promise<boolean>;
 }

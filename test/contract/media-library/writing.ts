@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { expectRejection, getSnapshot, openAsset } from '../harness';
+import { getSnapshot, openAsset } from '../harness';
 import { ATTRIBUTES, type LibraryHarnessFactory, setUpSave } from './library-harness';
 
 export function describeWriting(createHarness: LibraryHarnessFactory): void {

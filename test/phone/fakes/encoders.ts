@@ -12,12 +12,16 @@ import { type PhoneState, toMemoryUri, toWorkPath } from './phone-state';
 
 export const PHOTO_OUTPUT_BYTES = 20_000;
 
-function readMetadata({ quickTimeEntries }: VideoRequest): CaptureMetadata {
+function readMetadata(
+  { isIos }: PhoneState,
+  { quickTimeEntries, location }: VideoRequest,
+): CaptureMetadata {
   const getText = (name: string): string | null =>
     quickTimeEntries.find(({ key }) => key === `com.apple.quicktime.${name}`)?.text ?? null;
-  const degrees = getText('location.ISO6709')
-    ?.match(/[+-][\d.]+/g)
-    ?.map(Number);
+  const degreeTexts = isIos
+    ? getText('location.ISO6709')?.match(/[+-][\d.]+/g)
+    : location && [location.latitude.toFixed(4), location.longitude.toFixed(4)];
+  const degrees = degreeTexts?.map(Number);
   return {
     capturedAt: getText('creationdate')?.replace(/\d\d$/, ':$&') ?? null,
     location: degrees
@@ -62,7 +66,7 @@ export function createFakeVideoEncoder(state: PhoneState): NativeMedia['videoEnc
           isFullRange: request.isFullRange,
         },
         audioTracks,
-        metadata: readMetadata(request),
+        metadata: readMetadata(state, request),
       });
       disk.writeWorkFile(toWorkPath(request.outputPath), output);
     },

@@ -17,11 +17,15 @@ function isBelowQualityFloor(platform: PhonePlatform, plan: VideoPlan): boolean 
   );
 }
 
-function createQuickTimeEntries(metadata: CaptureMetadata): QuickTimeEntry[] {
+function createQuickTimeEntries(
+  { os }: PhonePlatform,
+  metadata: CaptureMetadata,
+): QuickTimeEntry[] {
   const { capturedAt, location, cameraMake, cameraModel } = metadata;
   return Object.entries({
     creationdate: capturedAt && formatQuickTimeDate(capturedAt),
-    'location.ISO6709': location && formatIso6709(location),
+    // Android hides only `©xyz` from apps without the location permission, so this entry would leak.
+    'location.ISO6709': os === 'ios' && location ? formatIso6709(location) : null,
     make: cameraMake,
     model: cameraModel,
   }).flatMap(([name, text]) => (text ? { key: `com.apple.quicktime.${name}`, text } : []));
@@ -58,7 +62,7 @@ export function createVideoSettings(
     isFullRange: color.isFullRange,
     audioTrackIndex: audio.mode === 'none' ? undefined : audio.trackIndex,
     aac: audio.mode === 'aac' ? audio : undefined,
-    quickTimeEntries: createQuickTimeEntries(metadata),
+    quickTimeEntries: createQuickTimeEntries(platform, metadata),
     creationTimeMs: metadata.capturedAt === null ? undefined : toEpochMs(metadata.capturedAt),
     location: toCoordinates(metadata.location),
   };
