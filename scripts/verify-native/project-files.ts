@@ -1,0 +1,28 @@
+import { XMLValidator } from 'fast-xml-parser';
+import { assertNoProblems, type Check } from './check';
+import { listSourceFiles, readText } from './source-files';
+
+const TEMPLATE_NAME_PATTERN = /hello ?world|org\.reactjs\.native\.example/i;
+const SIGNING_FILE_PATTERN = /\.(jks|keystore|mobileprovision|p12)$/;
+
+function checkXmlSyntax(): void {
+  const files = listSourceFiles('*.xml', '*.plist', '*.storyboard', '*.xcprivacy', '*.xcscheme');
+  const problems = files.flatMap((file) => {
+    const result = XMLValidator.validate(readText(file));
+    return result === true ? [] : `${file}:${result.err.line}: ${result.err.msg}`;
+  });
+  assertNoProblems(problems);
+}
+
+function checkLeftovers(): void {
+  assertNoProblems(
+    listSourceFiles('apps/mobile/ios', 'apps/mobile/android').filter(
+      (file) => SIGNING_FILE_PATTERN.test(file) || TEMPLATE_NAME_PATTERN.test(readText(file)),
+    ),
+  );
+}
+
+export const PROJECT_FILE_CHECKS: Check[] = [
+  { name: 'Projects: every XML file is well formed', run: checkXmlSyntax },
+  { name: 'Projects: no signing key or template name is present', run: checkLeftovers },
+];
