@@ -52,7 +52,8 @@ async function runWithKill(movesSavedFile: boolean, killBoundary: number | null)
     library.listTrash().length === 5 &&
     library.listAlbumAssets('Pare').length >= 5 &&
     (await app.loadReview()).totals.waitingBytes === deletedBytes;
-  if (!isComplete) oracle.report('queue-stuck', 'five saves and deletions were not all recorded');
+  if (!isComplete)
+    oracle.recordViolation('queue-stuck', 'five saves and deletions were not all recorded');
   app.kill();
   vi.clearAllTimers();
   return { violations: oracle.violations, callNames: callNames.slice(0, callCount), isKilled };
@@ -74,7 +75,7 @@ test('a kill before or after any call of a five-item run breaks no invariant', a
     }
   }
 
-  report.print('Kill points, with a library that copies saved files and one that moves them');
+  report.printCounts('Kill points, with a library that copies saved files and one that moves them');
   expect(report.failures.slice(0, 10)).toEqual([]);
   expect(report.getCount('kills')).toBe(report.getCount('calls') * 2);
 });

@@ -1,4 +1,4 @@
-import type { Job } from '@pare/contracts';
+import type { Job, Loss } from '@pare/contracts';
 
 import { createCopyToken } from '../../packages/core/src/saving/copy-file-name';
 import type { TestApp } from '../in-memory/test-app';
@@ -39,8 +39,8 @@ export class Oracle {
 
   private readonly versionsByFile = new Map<string, SourceVersion>();
   private readonly repeatCountBySourceId = new Map<string, number>();
-  private readonly confirmedJobIds = new Set<string>();
-  private readonly unknowableCopies = new Set<MemoryAsset>();
+  private readonly acceptedLossesByJobId = new Map<string, readonly Loss[]>();
+  private readonly unrecordedCopies = new Set<MemoryAsset>();
 
   constructor(private readonly app: TestApp) {
     const { intercept, library, disk } = app.system;
@@ -83,8 +83,10 @@ export class Oracle {
   }
 
   recordConfirmation(jobIds: string[]) {
-    this.confirmedJobIds.clear();
-    jobIds.forEach((jobId) => this.confirmedJobIds.add(jobId));
+    this.acceptedLossesByJobId.clear();
+    for (const jobId of jobIds) {
+      this.acceptedLossesByJobId.set(jobId, this.app.ledger.getEntry(jobId)?.losses ?? []);
+    }
   }
 
   /** No app can see into the trash, so a copy trashed before it is recorded may be remade. */
@@ -92,15 +94,15 @@ export class Oracle {
     const isRecorded = [...this.app.system.store.entries].some(
       ([key, text]) => key.startsWith('ledger/') && text.includes(`"${asset.id}"`),
     );
-    if (asset.isSavedByApp && !isRecorded) this.unknowableCopies.add(asset);
+    if (asset.isSavedByApp && !isRecorded) this.unrecordedCopies.add(asset);
   }
 
   checkCopyCounts() {
-    const copies = this.listKnowableCopies();
+    const copies = this.listDetectableCopies();
     for (const source of new Set(copies.map((saved) => saved.source))) {
       const copyCount = copies.filter((saved) => saved.source === source).length;
       if (copyCount > 1 + (this.repeatCountBySourceId.get(source.id) ?? 0)) {
-        this.report('duplicate-copy', `${source.id} has ${copyCount} copies`);
+        this.recordViolation('duplicate-copy', `${source.id} has ${copyCount} copies`);
       }
     }
   }
@@ -109,19 +111,19 @@ export class Oracle {
   checkWorkFiles() {
     const outputPaths = this.listJobs().map((job) => job.tempOutputPath);
     for (const workPath of this.app.system.disk.listWorkPaths()) {
-      if (!outputPaths.includes(workPath)) this.report('orphan-file', workPath);
+      if (!outputPaths.includes(workPath)) this.recordViolation('orphan-file', workPath);
     }
   }
 
   /** For when all faults have ended, and the user has resumed, retried and saved everything. */
   checkQueuesFinished() {
     for (const { id, state } of this.app.queues.getQueues()) {
-      if (state !== 'finished') this.report('queue-stuck', `queue ${id} is ${state}`);
+      if (state !== 'finished') this.recordViolation('queue-stuck', `queue ${id} is ${state}`);
     }
     for (const { id, state, error } of this.listJobs()) {
       const isFinal = ['saved', 'discarded', 'cancelled', 'skipped'].includes(state);
       if (!isFinal && error !== 'asset-missing') {
-        this.report('queue-stuck', `job ${id} is ${state} with error ${error}`);
+        this.recordViolation('queue-stuck', `job ${id} is ${state} with error ${error}`);
       }
     }
   }
@@ -131,40 +133,61 @@ export class Oracle {
     return queues.getQueues().flatMap((queue) => queues.getQueueJobs(queue.id));
   }
 
-  report(invariant: Violation['invariant'], detail: string) {
+  recordViolation(invariant: Violation['invariant'], detail: string) {
     this.violations.push({ invariant, detail });
   }
 
-  private listKnowableCopies() {
-    return this.savedCopies.filter(({ copy }) => !this.unknowableCopies.has(copy));
+  private listDetectableCopies() {
+    return this.savedCopies.filter(({ copy }) => !this.unrecordedCopies.has(copy));
   }
 
   private checkEncodingJobs() {
     for (const job of this.listJobs().filter(({ state }) => state === 'encoding')) {
       const token = createCopyToken(job.sourceAssetId, job.id);
-      if (this.listKnowableCopies().some(({ copy }) => copy.fileName.includes(token))) {
-        this.report('encoded-again', `job ${job.id}`);
+      if (this.listDetectableCopies().some(({ copy }) => copy.fileName.includes(token))) {
+        this.recordViolation('encoded-again', `job ${job.id}`);
       }
     }
   }
 
+  private listLosses(original: MemoryAsset, copy: MemoryAsset) {
+    const albums = [...this.app.system.library.albums.values()];
+    const losses: Loss[] = [];
+    if (original.kind === 'live') losses.push('motion');
+    if (original.editCount > 0) losses.push('edit-history');
+    if (original.isFavorite && !copy.isFavorite) losses.push('favorite');
+    if (albums.some(({ assetIds }) => assetIds.has(original.id) && !assetIds.has(copy.id))) {
+      losses.push('albums');
+    }
+    return losses;
+  }
+
+  /** The confirmation included this pair and named all that the copy really lacks. */
+  private isDeletionConfirmed(original: MemoryAsset, copy: MemoryAsset) {
+    return [...this.acceptedLossesByJobId].some(([jobId, acceptedLosses]) => {
+      const entry = this.app.ledger.getEntry(jobId);
+      return (
+        entry?.original.assetId === original.id &&
+        entry.copy.assetId === copy.id &&
+        entry.readBack === 'verified' &&
+        this.listLosses(original, copy).every((loss) => acceptedLosses.includes(loss))
+      );
+    });
+  }
+
   private checkDeletion(original: MemoryAsset, requestedIds: string[]) {
     this.deletedCount += 1;
-    const verifiedCopyIds = [...this.confirmedJobIds]
-      .map((jobId) => this.app.ledger.getEntry(jobId))
-      .filter((entry) => entry?.original.assetId === original.id && entry.readBack === 'verified')
-      .map((entry) => entry.copy.assetId);
-    const hasFaithfulCopy = this.savedCopies.some(
+    const hasValidCopy = this.savedCopies.some(
       ({ source, editCount, copy, outputBytes }) =>
         source === original &&
         editCount === original.editCount &&
-        verifiedCopyIds.includes(copy.id) &&
+        this.isDeletionConfirmed(original, copy) &&
         !copy.isTrashed &&
         !requestedIds.includes(copy.id) &&
         copy.editCount === 0 &&
         copy.bytes === outputBytes &&
         (original.location === null || copy.location !== null),
     );
-    if (!hasFaithfulCopy) this.report('original-lost', original.id);
+    if (!hasValidCopy) this.recordViolation('original-lost', original.id);
   }
 }

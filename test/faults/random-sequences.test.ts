@@ -4,7 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { drainMicrotasks, FaultInjector } from './fault-injector';
 import { Oracle } from './oracle';
 import { createFiveItemApp, FaultReport, finishQueues, useFrozenClocks } from './scenario';
-import { relaunchApp, restoreConditions, STEP_KINDS, type World } from './steps';
+import { relaunchApp, restoreConditions, STEP_KINDS, type SequenceContext } from './steps';
 
 const FIRST_SEED = Number(process.env.FAULTS_FIRST_SEED ?? 1);
 const SEQUENCE_COUNT = Number(process.env.FAULTS_SEQUENCE_COUNT ?? 2000);
@@ -19,26 +19,26 @@ const stepArbitrary = fc.tuple(choiceArbitrary, choiceArbitrary, choiceArbitrary
 
 useFrozenClocks();
 
-async function runRandomSteps(world: World, seed: number, report: FaultReport) {
+async function runRandomSteps(context: SequenceContext, seed: number, report: FaultReport) {
   for (const choices of fc.sample(stepArbitrary, { seed, numRuns: STEPS_PER_SEQUENCE })) {
     const [kindChoice, stepChoice, choice, boundaryChoice] = choices;
     const { label, steps, needsApp } = STEP_KINDS[kindChoice % STEP_KINDS.length];
-    if (world.isLaunched || !needsApp) {
+    if (context.isLaunched || !needsApp) {
       report.addCount(label);
-      world.app.nowMs += 1000;
+      context.app.nowMs += 1000;
       // Actions overlap, and are free to reject.
-      Promise.resolve(steps[stepChoice % steps.length](world, choice)).catch(() => {});
+      Promise.resolve(steps[stepChoice % steps.length](context, choice)).catch(() => {});
     }
     const maxBoundaryCount = MAX_BOUNDARIES_BETWEEN_STEPS[boundaryChoice & 3];
-    await world.injector.advanceApp((boundaryChoice >>> 2) % maxBoundaryCount);
+    await context.injector.advanceApp((boundaryChoice >>> 2) % maxBoundaryCount);
   }
 }
 
-async function recoverAndFinish(world: World) {
-  if (!world.isLaunched || world.injector.hasFailedRemoval) await relaunchApp(world);
+async function recoverAndFinish(context: SequenceContext) {
+  if (!context.isLaunched || context.injector.hasFailedRemoval) await relaunchApp(context);
   // The first round can find that an output is missing or that its source has changed.
-  await finishQueues(world.app);
-  await finishQueues(world.app);
+  await finishQueues(context.app);
+  await finishQueues(context.app);
   return true;
 }
 
@@ -46,26 +46,26 @@ async function runSequence(seed: number, report: FaultReport) {
   const { app, assetIds } = createFiveItemApp(seed % 2 === 0);
   const injector = new FaultInjector(app.system);
   app.system.intercept('library.requestDeletion', (_call, proceed) =>
-    proceed().finally(() => (world.isLibraryFrozen = false)),
+    proceed().finally(() => (context.isLibraryFrozen = false)),
   );
   const oracle = new Oracle(app);
-  const world = { app, oracle, injector } as World;
-  await relaunchApp(world);
+  const context = { app, oracle, injector } as SequenceContext;
+  await relaunchApp(context);
   await injector.advanceApp(0);
   app.startQueue(assetIds, { autoSave: seed % 3 !== 0 }).catch(() => {});
   await injector.advanceApp(seed % MAX_BOUNDARIES_BEFORE_FIRST_STEP);
 
-  await runRandomSteps(world, seed, report);
+  await runRandomSteps(context, seed, report);
 
   injector.clearFaults();
   await injector.advanceApp(Infinity);
-  restoreConditions(world);
-  const hasFinished = await Promise.race([recoverAndFinish(world), drainMicrotasks()]);
+  restoreConditions(context);
+  const hasFinished = await Promise.race([recoverAndFinish(context), drainMicrotasks()]);
   if (hasFinished) {
     oracle.checkWorkFiles();
     oracle.checkQueuesFinished();
   } else {
-    oracle.report('queue-stuck', 'an action never resolved');
+    oracle.recordViolation('queue-stuck', 'an action never resolved');
   }
   oracle.checkCopyCounts();
 
@@ -84,7 +84,7 @@ test('random actions, outside changes, failures and kills break no invariant', a
     await runSequence(seed, report);
   }
 
-  report.print('Random sequences');
+  report.printCounts('Random sequences');
   expect(report.failures.slice(0, 10)).toEqual([]);
   // A suite that never gets as far as a deletion would pass without testing anything.
   expect(report.getCount('originals deleted')).toBeGreaterThanOrEqual(

@@ -65,7 +65,7 @@ export class FaultReport {
     }
   }
 
-  print(title: string) {
+  printCounts(title: string) {
     const invariantCounts = Object.entries(INVARIANTS).map(([invariant, description]) => [
       `violations of "${description}"`,
       this.failures.filter((failure) => failure.startsWith(invariant)).length,

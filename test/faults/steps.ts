@@ -2,7 +2,7 @@ import { MB, type TestApp } from '../in-memory/test-app';
 import { type FaultInjector, FAULTS } from './fault-injector';
 import type { Oracle } from './oracle';
 
-export interface World {
+export interface SequenceContext {
   app: TestApp;
   oracle: Oracle;
   injector: FaultInjector;
@@ -15,7 +15,7 @@ export interface World {
 }
 
 /** `choice` is a random whole number from which a step derives all of its choices. */
-type Step = (world: World, choice: number) => unknown;
+type Step = (context: SequenceContext, choice: number) => unknown;
 
 function pickItem<Item>(items: readonly Item[], choice: number): Item | undefined {
   return items[choice % items.length];
@@ -26,29 +26,29 @@ function pickItems<Item>(items: readonly Item[], choice: number): Item[] {
   return items.filter((_item, index) => ((choice >>> ((index * 2) % 28)) & 3) !== 0);
 }
 
-function onQueue(action: string): Step {
+function createQueueStep(action: string): Step {
   return ({ app }, choice) =>
     app.queues[action](pickItem(app.queues.getQueues(), choice)?.id ?? '');
 }
 
-function onJob(action: string): Step {
+function createJobStep(action: string): Step {
   return ({ app, oracle }, choice) => {
     const job = pickItem(oracle.listJobs(), choice);
-    const abandonsParkedSave = action === 'discardJob' && job?.state === 'saving' && job.error;
-    if (abandonsParkedSave) oracle.recordRepeatRequest(job.sourceAssetId);
+    const discardsUnresolvedSave = action === 'discardJob' && job?.state === 'saving' && job.error;
+    if (discardsUnresolvedSave) oracle.recordRepeatRequest(job.sourceAssetId);
     return app.queues[action](job?.id ?? '');
   };
 }
 
-function onAsset(changeAsset): Step {
-  return (world, choice) => {
-    const { library } = world.app.system;
+function createAssetStep(changeAsset): Step {
+  return (context, choice) => {
+    const { library } = context.app.system;
     const asset = pickItem(library.listAssets(), choice);
-    if (asset && !world.isLibraryFrozen) changeAsset(library, asset, world, choice);
+    if (asset && !context.isLibraryFrozen) changeAsset(library, asset, context, choice);
   };
 }
 
-function compressAssets(compressAgain: boolean): Step {
+function createCompressStep(compressAgain: boolean): Step {
   return ({ app, oracle }, choice) => {
     // A truncated copy is no valid source, and its job could never finish.
     const intactAssets = app.system.library.listAssets().filter(({ bytes }) => bytes > 100);
@@ -64,50 +64,51 @@ function compressAssets(compressAgain: boolean): Step {
 }
 
 /** Uses the review as it was last loaded, however stale, and ticks blocked pairs too. */
-async function deleteOriginals(world: World, choice: number) {
-  const { app, oracle } = world;
+async function deleteOriginals(context: SequenceContext, choice: number) {
+  const { app, oracle } = context;
   if (!app.ledger.getReview().isLoaded) await app.loadReview();
-  if (world.isDeleting) return;
+  if (context.isDeleting) return;
   const jobIds = pickItems(app.ledger.getReview().items, choice).map(({ entry }) => entry.jobId);
   oracle.recordConfirmation(jobIds);
   app.system.library.deletionAnswer = choice % 5 === 0 ? 'declined' : 'confirmed';
   const { engine } = app;
-  world.isDeleting = world.isLibraryFrozen = true;
+  context.isDeleting = context.isLibraryFrozen = true;
   try {
     await app.deleteOriginals(...jobIds);
   } finally {
-    if (app.engine === engine) world.isDeleting = world.isLibraryFrozen = false;
+    if (app.engine === engine) context.isDeleting = context.isLibraryFrozen = false;
   }
 }
 
-export async function relaunchApp(world: World) {
-  world.isLaunched = world.isDeleting = world.isLibraryFrozen = false;
-  world.injector.hasFailedRemoval = false;
-  await world.app.relaunch();
-  world.isLaunched = true;
+export async function relaunchApp(context: SequenceContext) {
+  context.isLaunched = context.isDeleting = context.isLibraryFrozen = false;
+  context.injector.hasFailedRemoval = false;
+  await context.app.relaunch();
+  context.isLaunched = true;
 }
 
 const USER_ACTIONS: Step[] = [
-  ...Array(2).fill(compressAssets(false)),
-  compressAssets(true),
+  ...Array(2).fill(createCompressStep(false)),
+  createCompressStep(true),
   ...Array(6).fill(deleteOriginals),
-  ...Array(4).fill(onQueue('resumeQueue')),
-  ...['pauseQueue', 'cancelQueue', 'retryFailedJobs', 'saveAll', 'saveAll'].map(onQueue),
-  ...['saveJob', 'saveJob', 'discardJob', 'cancelJob', 'retryJob'].map(onJob),
+  ...Array(4).fill(createQueueStep('resumeQueue')),
+  ...['pauseQueue', 'cancelQueue', 'retryFailedJobs', 'saveAll', 'saveAll'].map(createQueueStep),
+  ...['saveJob', 'saveJob', 'discardJob', 'cancelJob', 'retryJob'].map(createJobStep),
   ({ app }) => app.loadReview(),
+  ({ app }) => app.loadRestoreAlerts(),
   ({ app }) => app.queues.clearFinishedQueues(),
 ];
 
 const OUTSIDE_CHANGES: Step[] = [
   ...Array(2).fill(
-    onAsset((library, asset, { oracle }) => {
+    createAssetStep((library, asset, { oracle }) => {
       oracle.recordTrashing(asset);
       library.trashAsset(asset.id);
     }),
   ),
-  ...Array(2).fill(onAsset((library, asset) => library.editAsset(asset.id))),
-  onAsset((library, asset) => library.offloadAsset(asset.id)),
-  onAsset((library, asset, _world, choice) =>
+  ...Array(2).fill(createAssetStep((library, asset) => library.editAsset(asset.id))),
+  createAssetStep((library, asset) => library.offloadAsset(asset.id)),
+  createAssetStep((library, asset, _context, choice) =>
     library.updateAsset(asset.id, {
       isFavorite: !asset.isFavorite,
       capturedAtMs: asset.capturedAtMs + 3_600_000,
@@ -144,7 +145,7 @@ const FAILURES: Step[] = [
   ...Array(3).fill(({ injector }) => (injector.shouldTruncateNextSave = true)),
 ];
 
-export function restoreConditions({ app: { system } }: World) {
+export function restoreConditions({ app: { system } }: SequenceContext) {
   system.disk.setFreeBytes(Math.max(system.disk.freeBytes, 10_000 * MB));
   system.library.setAccess('granted');
   system.device.setOnline(true);
