@@ -99,8 +99,9 @@ export function createLedgerService(
     },
     getRestoreAlerts: () => restoreAlerts,
     async refreshRestoreAlerts() {
-      const entries = await loadEntries();
-      await checkEntries(entries.filter((entry) => canRestoreOriginal(entry, now())));
+      const entries = (await loadEntries()).filter((entry) => canRestoreOriginal(entry, now()));
+      if (entries.length === 0 && restoreAlerts.length === 0) return;
+      await checkEntries(entries);
       await commitChanges();
     },
     refreshReview,

@@ -2,6 +2,7 @@ import { spacing } from '@pare/design-tokens';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PinnedContent } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { pageStyles } from '../../components/Screen';
 import { useAppNavigation } from '../../navigation/routes';
@@ -25,14 +26,19 @@ export function RestoreNotice({ isHidden }: { isHidden: boolean }): ReactElement
   }
   return (
     <View style={[pageStyles.column, styles.container]}>
-      <Banner
-        icon="alert-octagon-outline"
-        tone="danger"
-        title={t('restore.title', { count: alertCount })}
-        actions={[
-          { label: t('restore.show'), onPress: () => navigation.popTo('Home', { tab: 'review' }) },
-        ]}
-      />
+      <PinnedContent>
+        <Banner
+          icon="alert-octagon-outline"
+          tone="danger"
+          title={t('restore.title', { count: alertCount })}
+          actions={[
+            {
+              label: t('restore.show'),
+              onPress: () => navigation.popTo('Home', { tab: 'review' }),
+            },
+          ]}
+        />
+      </PinnedContent>
     </View>
   );
 }
