@@ -86,6 +86,39 @@ describe('notifications', () => {
 });
 
 describe('sharing', () => {
+  async function shareWorkFile(...fileNames: string[]) {
+    const phone = createFakePhone('android');
+    await phone.files.write('run-1.mp4', Uint8Array.of(1));
+    const uri = await phone.files.resolveUri('run-1.mp4');
+    for (const fileName of fileNames) await phone.device.shareFile(uri, fileName);
+    return phone;
+  }
+
+  it('passes a work file under the given name', async () => {
+    const { state } = await shareWorkFile('Trip #1.mp4');
+    expect(state.system.device.sharedUris).toEqual(['file:///app/caches/share/Trip%20%231.mp4']);
+  });
+
+  it('leaves that work file in place', async () => {
+    const { files } = await shareWorkFile('Trip.mp4');
+    expect(await files.listWorkPaths()).toEqual(['run-1.mp4']);
+  });
+
+  it('keeps only the latest renamed file', async () => {
+    const { state } = await shareWorkFile('First.mp4', 'Trip #2.mp4');
+    expect([...state.cachedFiles.keys()]).toEqual(['/app/caches/share/Trip #2.mp4']);
+  });
+
+  it('removes the renamed file at the next launch', async () => {
+    const { state, libraries } = await shareWorkFile('Trip.mp4');
+    createServices(libraries);
+    await expect.poll(() => state.cachedFiles.size).toBe(0);
+  });
+
+  it('refuses a name that leaves its directory', async () => {
+    await expectRejection(shareWorkFile('../Trip.mp4'), 'unexpected');
+  });
+
   it('passes a file URI, because react-native-share cannot read a content URI', async () => {
     const { device, library, gallery, state } = createFakePhone('android');
     await device.shareFile((await openAsset(library, gallery.addAsset({ id: '7' }))).uri);

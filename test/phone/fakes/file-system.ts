@@ -31,11 +31,18 @@ export function createFakeFileSystem(state: PhoneState): FileSystem {
   return {
     CachesDirectoryPath: CACHES_DIRECTORY,
     DocumentDirectoryPath: '/app/documents',
+    async copyFile(uri, destinationPath) {
+      cachedFiles.set(new URL(`file://${destinationPath}`).pathname, state.resolveFile(uri));
+    },
     exists: async (path) => hasPath(path),
     getFSInfo: async () => ({ totalSpace: disk.freeBytes, freeSpace: disk.freeBytes }),
     async mkdir() {},
     async moveFile(path, destinationPath) {
-      disk.writeWorkFile(toWorkPath(destinationPath), getCachedFile(path));
+      if (destinationPath.startsWith(CACHES_DIRECTORY)) {
+        cachedFiles.set(destinationPath, getCachedFile(path));
+      } else {
+        disk.writeWorkFile(toWorkPath(destinationPath), getCachedFile(path));
+      }
       cachedFiles.delete(path);
     },
     readdir: async () => disk.listWorkPaths(),

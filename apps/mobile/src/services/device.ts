@@ -1,7 +1,7 @@
 import type { Device } from '@pare/contracts';
 import { createStatusMonitor } from './device-status';
-import { resolveFileUri } from './file-utils';
 import type { ServiceContext } from './service-context';
+import { createFileSharer } from './share-file';
 
 const NOTIFICATION_ID = 'queue';
 const NOTIFICATION_PROMPT_KEY = 'notifications';
@@ -48,9 +48,7 @@ export function createDevice(context: ServiceContext): Device {
       });
     },
 
-    async shareFile(uri) {
-      await context.share.open({ url: await resolveFileUri(fileSystem, uri), failOnCancel: false });
-    },
+    shareFile: createFileSharer(context),
     openSystemSettings: () => context.linking.openSettings(),
   };
 }

@@ -18,6 +18,7 @@ export type FileSystem = Pick<
   typeof FileSystemModule,
   | 'CachesDirectoryPath'
   | 'DocumentDirectoryPath'
+  | 'copyFile'
   | 'exists'
   | 'getFSInfo'
   | 'mkdir'
