@@ -28,6 +28,13 @@ export interface AudioTrackInfo {
   durationSec: number;
 }
 
+/** The shown part of the decoded picture, upright and before its pixels are made square. */
+export interface CleanAperture extends PixelSize {
+  /** From the picture's centre to the aperture's. */
+  offsetX: number;
+  offsetY: number;
+}
+
 export interface VideoInfo {
   type: 'video';
   bytes: number;
@@ -36,6 +43,8 @@ export interface VideoInfo {
   /** After cropping, pixel aspect ratio and rotation. */
   displaySize: PixelSize;
   rotation: Rotation;
+  /** `null` where the container crops nothing. */
+  cleanAperture: CleanAperture | null;
   /** Duration, frame count, frame rate and bitrate describe the frames that are presented. */
   durationSec: number;
   frameCount: number;
@@ -47,10 +56,18 @@ export interface VideoInfo {
   color: VideoColor;
   hdrTransfer: HdrTransfer | null;
   hasDolbyVision: boolean;
+  hasHdr10Plus: boolean;
+  /** Apple Log, which holds a high dynamic range under an unspecified transfer code point. */
+  hasLogTransfer: boolean;
   hasAlphaChannel: boolean;
   hasDepth: boolean;
+  hasSubtitles: boolean;
+  /** The file holds the record from which Samsung's gallery reverts an edit. */
+  hasEditHistory: boolean;
   isSlowMotion: boolean;
   isSpatial: boolean;
+  /** Tagged with a projection, so that players show it as a 180° or 360° view. */
+  isSpherical: boolean;
   /** Index of the main picture among the file's video tracks. */
   videoTrackIndex: number;
   videoTrackCount: number;
@@ -76,8 +93,14 @@ export interface ImageInfo {
   hasDepth: boolean;
   /** Further independent pictures, which a copy omits: a multi-page TIFF or a HEIF collection. */
   hasExtraImages: boolean;
+  /** A recording without video, such as Samsung's Sound & Shot. */
+  hasSoundClip: boolean;
+  /** The file holds the record from which Samsung's gallery reverts an edit. */
+  hasEditHistory: boolean;
   isAnimated: boolean;
   isSpatial: boolean;
+  /** A photo sphere, or a panorama that galleries show as part of one. */
+  isSpherical: boolean;
   /** Size of a motion photo's embedded video; 0 without one. */
   embeddedVideoBytes: number;
   hasLivePhotoIdentifier: boolean;

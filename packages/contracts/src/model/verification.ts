@@ -20,13 +20,17 @@ export type MediaProperty = (typeof MEDIA_PROPERTIES)[number];
 /** What deleting an original would lose. */
 export const LOSSES = [
   'motion',
+  'sound-clip',
   'depth',
+  'spherical-view',
   'extra-images',
   'extra-video-tracks',
   'extra-audio-tracks',
   'surround-sound',
+  'subtitles',
   'hdr',
   'dolby-vision',
+  'hdr10-plus',
   'edit-history',
   'location-unknown',
   'albums',

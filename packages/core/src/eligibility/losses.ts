@@ -12,10 +12,14 @@ function getVideoLosses(
   const isDownmixed = audio.mode === 'aac' && audio.channelCount < info.audioTracks[0].channelCount;
   const losses: Loss[] = [];
   if (info.hasDepth) losses.push('depth');
+  if (info.isSpherical) losses.push('spherical-view');
   if (info.videoTrackCount > 1) losses.push('extra-video-tracks');
   if (info.audioTracks.length > 1) losses.push('extra-audio-tracks');
   if (isDownmixed) losses.push('surround-sound');
+  if (info.hasSubtitles) losses.push('subtitles');
+  if (info.hasLogTransfer) losses.push('hdr');
   if (info.hasDolbyVision) losses.push('dolby-vision');
+  if (info.hasHdr10Plus) losses.push('hdr10-plus');
   return losses;
 }
 
@@ -29,7 +33,9 @@ export function getLosses(
   const image = info?.type === 'image' ? info : null;
   const losses = info?.type === 'video' ? getVideoLosses(info, preset, capabilities) : [];
   if (facts.kind === 'live' || (image && image.embeddedVideoBytes > 0)) losses.push('motion');
+  if (image?.hasSoundClip) losses.push('sound-clip');
   if (image?.hasDepth) losses.push('depth');
+  if (image?.isSpherical) losses.push('spherical-view');
   if (image?.hasExtraImages || facts.representsBurst) losses.push('extra-images');
   if (facts.flags.hasGainMap === 'yes' && !canKeepGainMap(preset.photoFormat, capabilities)) {
     losses.push('hdr');

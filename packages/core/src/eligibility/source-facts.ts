@@ -96,7 +96,7 @@ function getInspectedFacts(details: AssetDetails, inspection: Inspection): Sourc
     kind: getContentKind(info, details.kind),
     flags: mergeFlags(info, details.flags),
     hasTransparency: isAlphaVideo ? 'yes' : inspection.hasTransparency,
-    hasEditHistory: inspection.hasEditHistory,
+    hasEditHistory: inspection.hasEditHistory || ('hasEditHistory' in info && info.hasEditHistory),
     representsBurst: details.representsBurst === true,
     isLocationHidden: false,
     displaySize: 'displaySize' in info ? info.displaySize : { width: 0, height: 0 },

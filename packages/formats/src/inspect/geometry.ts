@@ -1,4 +1,4 @@
-import type { PixelSize, Rotation } from '@pare/contracts';
+import type { CleanAperture, PixelSize, Rotation } from '@pare/contracts';
 import { ByteReader } from '../binary/byte-reader';
 import { createCorruptError, parseOptional } from '../binary/format-errors';
 import { transposeSize } from '../metadata/orientation';
@@ -22,6 +22,30 @@ export function applyCleanAperture(size: PixelSize, body: Uint8Array | undefined
   });
   if (!aperture || !isValidSize(aperture)) return size;
   return aperture.width <= size.width && aperture.height <= size.height ? aperture : size;
+}
+
+/** Returns `null` if `body`, that of a `clap` box, crops nothing from `storedSize`. */
+export function getUprightAperture(
+  storedSize: PixelSize,
+  body: Uint8Array | undefined,
+  rotation: Rotation,
+): CleanAperture | null {
+  const size = applyCleanAperture(storedSize, body);
+  if (size.width === storedSize.width && size.height === storedSize.height) return null;
+  const offsets = parseOptional(body, (bytes) => {
+    const reader = new ByteReader(bytes).skip(16);
+    const readFraction = (): number => reader.readInt32() / (reader.readUint32() || 1);
+    return { offsetX: readFraction(), offsetY: readFraction() };
+  });
+  let aperture = { ...size, offsetX: 0, offsetY: 0, ...offsets };
+  for (let degrees = 0; degrees < rotation; degrees += 90) {
+    aperture = {
+      ...transposeSize(aperture),
+      offsetX: -aperture.offsetY,
+      offsetY: aperture.offsetX,
+    };
+  }
+  return aperture;
 }
 
 export function roundToRotation(clockwiseDegrees: number): Rotation {

@@ -1,2 +1,4 @@
 export { getAssetFlags } from './asset-flags';
+export { assertCompleteJpegScan } from './image/jpeg-scan';
 export { inspectMedia } from './inspect-media';
+export { probeSoundContent } from './mp4/sound-content';

@@ -4,10 +4,14 @@ import { hasSignature } from '../binary/bytes';
 import { parseOptional } from '../binary/format-errors';
 
 export const SAMSUNG_BLOCK_TYPE = {
+  sourceImage: 0x0001,
+  soundClip: 0x0100,
   slowMotion: 0x0890,
-  motionPhoto: 0x0a30,
-  depthMap: 0x0ab1,
+  dualCameraImage: 0x0a20,
+  dualShotDepthMap: 0x0ab1,
   superSlowMotion: 0x0b00,
+  singleShotDepthMap: 0x0b41,
+  editRecord: 0x0ba1,
 } as const;
 
 const FOOTER_BYTES = 8;

@@ -58,7 +58,7 @@ export async function parseExifBlock(block: Uint8Array | null | undefined): Prom
   return image ? readExifDirectories(source, image) : createEmptyExif();
 }
 
-function getCaptureTime({ image, photo }: ExifData): CaptureTimestamp | null {
+function getCaptureTime({ image, photo, gps }: ExifData): CaptureTimestamp | null {
   // Some Android cameras put these tags in the image directory.
   const getValue = (tag: number): string | null => getText(photo, tag) ?? getText(image, tag);
 
@@ -68,9 +68,12 @@ function getCaptureTime({ image, photo }: ExifData): CaptureTimestamp | null {
     const fallbackOffset = isUnmodified ? getValue(EXIF_TAG.offsetTime) : null;
     return parseTimestamp(date, getValue(offsetTag) ?? fallbackOffset);
   }
+  // Some Nokia and Motorola cameras write no date but the modification date.
+  const isFromCamera = image.fields.has(IMAGE_TAG.make) || gps.fields.has(GPS_TAG.latitude);
   return (
     parseDate(EXIF_TAG.dateTimeOriginal, EXIF_TAG.offsetTimeOriginal) ??
-    parseDate(EXIF_TAG.dateTimeDigitized, EXIF_TAG.offsetTimeDigitized)
+    parseDate(EXIF_TAG.dateTimeDigitized, EXIF_TAG.offsetTimeDigitized) ??
+    (isFromCamera ? parseDate(IMAGE_TAG.modifyDate, EXIF_TAG.offsetTime) : null)
   );
 }
 

@@ -10,7 +10,7 @@ const MAX_OFFSET_MINUTES = 14 * 60;
 const MIN_DATE_MS = Date.UTC(1800, 0, 1);
 const MAX_DATE_MS = Date.UTC(9999, 0, 1);
 const DATE_TIME_PATTERN =
-  /^(\d{4})[-:/]?(\d\d)[-:/]?(\d\d)[T ](\d\d):?(\d\d)(?::?(\d\d))?(?:[.,]\d+)?(.*)$/;
+  /^(\d{4})[-:/.]?(\d\d)[-:/.]?(\d\d)(?:T| +)(\d\d):?(\d\d)(?::?(\d\d))?(?:[.,]\d+)?(.*)$/;
 
 export const QUICKTIME_EPOCH_MS = Date.UTC(1904, 0, 1);
 

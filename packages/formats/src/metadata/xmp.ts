@@ -39,3 +39,11 @@ export function getXmpLocation(xmp: string): GeoLocation | null {
   if (latitude === null || longitude === null) return null;
   return createLocation(parseCoordinate(latitude), parseCoordinate(longitude), null);
 }
+
+/** By Google's GPano properties, of which cameras write different subsets. */
+export function isPhotoSphere(xmp: string): boolean {
+  const hasProjection = ['ProjectionType', 'FullPanoWidthPixels'].some(
+    (localName) => getXmpProperty(xmp, localName) !== null,
+  );
+  return hasProjection && getXmpProperty(xmp, 'UsePanoramaViewer')?.toLowerCase() !== 'false';
+}

@@ -150,6 +150,13 @@ describe('getLosses', () => {
     [['extra-images'], createPhoto({ hasExtraImages: true })],
     [['extra-images'], createPhoto({}, { representsBurst: true })],
     [['edit-history'], createPhoto({}, { hasEditHistory: true })],
+    [['edit-history'], createPhoto({ hasEditHistory: true })],
+    [['sound-clip'], createPhoto({ hasSoundClip: true })],
+    [['spherical-view'], createPhoto({ isSpherical: true })],
+    [['spherical-view'], createVideo({ isSpherical: true })],
+    [['subtitles'], createVideo({ hasSubtitles: true })],
+    [['hdr'], createVideo({ hasLogTransfer: true })],
+    [['hdr10-plus'], createVideo({ hasHdr10Plus: true })],
     [
       ['extra-video-tracks', 'dolby-vision'],
       createVideo({ videoTrackCount: 2, hasDolbyVision: true }),

@@ -1,7 +1,7 @@
 import { type MediaInfo, PareError } from '@pare/contracts';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { inspectMedia } from '..';
+import { assertCompleteJpegScan, inspectMedia, probeSoundContent } from '..';
 import { buildExifBlock, createMp4DatePatches, replaceJpegExif } from '../../metadata';
 import { buildBmp } from './builders/bmp';
 import {
@@ -129,6 +129,8 @@ async function runAllParsers(bytes: Uint8Array) {
     const info = await inspectMedia(source);
     expectFiniteNumbers(info);
     if (info.type === 'image') await buildExifBlock(source, info, { ...info, isSrgb: true });
+    if (info.type === 'video') await probeSoundContent(source, info);
+    if (info.type === 'image' && info.format === 'jpeg') await assertCompleteJpegScan(source);
   });
   await runParser(() => createMp4DatePatches(source, '2019-05-04T08:00:00Z'));
   await runParser(() => replaceJpegExif(bytes, EXIF));

@@ -85,6 +85,12 @@ describe('HEIF content', () => {
     expect(Object.entries(info).filter(([, value]) => value === true)).toEqual([[flag, true]]);
   });
 
+  it("finds the stereo pair beside a vendor's group, as in an iPhone's spatial photo", async () => {
+    const vendorGroup = buildBox('uuid', '\xff'.repeat(16));
+    const groups = buildBox('grpl', vendorGroup, buildFullBox('ster', toInt32(9, 2, 1, 2)));
+    expect((await inspectImageBytes(buildHeif([{}, {}], groups))).isSpatial).toBe(true);
+  });
+
   it('reports the second picture of a collection', async () => {
     expect((await inspectImageBytes(buildHeif([{}, {}]))).hasExtraImages).toBe(true);
   });

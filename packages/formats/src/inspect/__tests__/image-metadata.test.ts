@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { IMAGE_TAG } from '../../containers/tiff-tags';
 import { createPadding, joinBytes, type Part, toInt32, toInt8 } from './builders/bytes';
 import { buildExifSegment, buildJpeg, buildSegment, buildXmpSegment } from './builders/jpeg';
 import { inspectImageBytes } from './builders/sources';
@@ -25,6 +26,7 @@ describe('photo metadata', () => {
 
   it.each([
     ['2019-05-04 10:00:00', '2019-05-04T10:00:00'],
+    ['2019.05.04  10:00:00', '2019-05-04T10:00:00'],
     ['2019/05/04 10:00', '2019-05-04T10:00:00'],
     ['2019:05:04 24:10:00', '2019-05-04T00:10:00'],
     ['2024-04-22T14:38:09GMT+2', '2024-04-22T14:38:09+02:00'],
@@ -38,6 +40,15 @@ describe('photo metadata', () => {
       buildTiff({ [TAG.exif]: { [TAG.dateTimeOriginal]: stored } }),
     );
     expect(metadata.capturedAt).toBe(expected);
+  });
+
+  it.each([
+    ['a camera make', '2022-02-03T14:44:07', { [IMAGE_TAG.make]: 'Acme' }],
+    ['a location', '2022-02-03T14:44:07', { [TAG.gps]: SANTIAGO_GPS }],
+    ["only an editor's name", null, { [IMAGE_TAG.software]: 'Editor' }],
+  ])('reads a sole modification date beside %s as %s', async (_, expected, fields) => {
+    const block = buildTiff({ ...fields, [IMAGE_TAG.modifyDate]: '2022:02:03 14:44:07' });
+    expect((await readExifMetadata(block)).capturedAt).toBe(expected);
   });
 
   it('finds a date that is in the image directory', async () => {

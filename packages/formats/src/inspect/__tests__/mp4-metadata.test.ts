@@ -43,6 +43,12 @@ describe('MP4 dates', () => {
     );
   });
 
+  it('prefers the date box of an MP4 from iOS to the time of its export', async () => {
+    const movieBoxes = buildBox('udta', buildBox('date', '2017-02-01T11:15:00-0800'));
+    const metadata = await readMetadata({ creationTime, movieBoxes });
+    expect(metadata.capturedAt).toBe('2017-02-01T11:15:00-08:00');
+  });
+
   it('ignores a tag that holds only a year', async () => {
     const metadata = await readMetadata({
       creationTime,
@@ -82,6 +88,11 @@ describe('MP4 locations and cameras', () => {
     expect(
       (await readMetadata({ movieBoxes: buildUserText('©xyz', '+00.0000+000.0000/') })).location,
     ).toBeNull();
+  });
+
+  it("reads the model from Samsung's box", async () => {
+    const movieBoxes = buildBox('udta', buildFullBox('smta', buildBox('mdln', 'SM-S908U1')));
+    expect((await readMetadata({ movieBoxes })).cameraModel).toBe('SM-S908U1');
   });
 
   it('reads the camera', async () => {

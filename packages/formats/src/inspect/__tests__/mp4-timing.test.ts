@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { inspectMedia } from '..';
+import { TrackTimeline } from '../mp4/track-timeline';
 import { buildFullBox, joinBytes, toInt32, toInt64 } from './builders/bytes';
 import {
   buildFragmentedMp4,
@@ -133,6 +134,18 @@ describe('MP4 timing', () => {
     const source = createLongVideoSource();
     expect(await inspectMedia(source)).toMatchObject({ durationSec: 12 * 3600, framesPerSec: 30 });
     expect(source.usage).toEqual({ readCount: 2, byteCount: 64 * 1024 });
+  });
+
+  it('measures a video past the duration limit without walking its reordered frames', async () => {
+    const addRun = vi.spyOn(TrackTimeline.prototype, 'addRun');
+    const minuteCount = 13 * 60;
+    const info = await inspectTrack({
+      durations: [[minuteCount, 60 * 600]],
+      compositionOffsets: Array.from({ length: minuteCount }, (_, index) => [1, index % 2]),
+      sampleBytes: 1,
+    });
+    expect(info.durationSec).toBe(13 * 3600);
+    expect(addRun).toHaveBeenCalledTimes(1);
   });
 
   it('lets timers run once a time slice is over', async () => {

@@ -1,10 +1,12 @@
 import { BitReader } from '../../binary/bit-reader';
 import { ByteReader } from '../../binary/byte-reader';
+import { hasSignature } from '../../binary/bytes';
 import { parseOptional } from '../../binary/format-errors';
-import type { BitstreamInfo } from './bitstream-info';
+import { type BitstreamInfo, HDR10_PLUS_SIGNATURE } from './bitstream-info';
 import { readColorDescription } from './sps-fields';
 
-const SEQUENCE_HEADER_TYPE = 1;
+const UNIT_TYPE = { sequenceHeader: 1, metadata: 5 };
+const T35_METADATA_TYPE = '\x04';
 const PROFILE = { high: 1, professional: 2 };
 const MAX_LEB128_BYTES = 8;
 
@@ -74,7 +76,7 @@ function parseSequenceHeader(payload: Uint8Array): BitstreamInfo {
   return { bitDepth: getBitDepth(isHighBitDepth, isTwelveBit), color };
 }
 
-function findSequenceHeader(units: Uint8Array): BitstreamInfo | null {
+function findUnitPayload(units: Uint8Array, unitType: number, signature = ''): Uint8Array | null {
   const reader = new ByteReader(units);
   while (reader.remainingBytes > 0) {
     const header = new BitReader(reader.readBytes(1));
@@ -83,17 +85,27 @@ function findSequenceHeader(units: Uint8Array): BitstreamInfo | null {
     const payload = reader.readBytes(
       header.readFlag() ? readLeb128(reader) : reader.remainingBytes,
     );
-    if (type === SEQUENCE_HEADER_TYPE) return parseSequenceHeader(payload);
+    if (type === unitType && hasSignature(payload, signature)) return payload;
   }
   return null;
+}
+
+function findSequenceHeader(units: Uint8Array): BitstreamInfo | null {
+  const payload = findUnitPayload(units, UNIT_TYPE.sequenceHeader);
+  return payload && parseSequenceHeader(payload);
+}
+
+function findHdr10PlusMetadata(units: Uint8Array): Uint8Array | null {
+  return findUnitPayload(units, UNIT_TYPE.metadata, T35_METADATA_TYPE + HDR10_PLUS_SIGNATURE);
 }
 
 /** `config` is the body of an `av1C` box, which need not repeat the sequence header. */
 export function parseAv1Bitstream(config: Uint8Array, firstSample: Uint8Array): BitstreamInfo {
   const reader = new BitReader(config).skip(17);
   const bitDepth = getBitDepth(reader.readFlag(), reader.readFlag());
-  return (
+  const sequenceHeader =
     parseOptional(config.subarray(4), findSequenceHeader) ??
-    parseOptional(firstSample, findSequenceHeader) ?? { bitDepth }
-  );
+    parseOptional(firstSample, findSequenceHeader);
+  const hasHdr10Plus = parseOptional(firstSample, findHdr10PlusMetadata) !== null;
+  return { bitDepth, ...sequenceHeader, hasHdr10Plus };
 }

@@ -1,14 +1,14 @@
 import { ByteReader } from '../../binary/byte-reader';
-import { concatBytes, indexOfSignature } from '../../binary/bytes';
+import { concatBytes, hasSignature, indexOfSignature } from '../../binary/bytes';
 import { parseOptional } from '../../binary/format-errors';
 import { getHdrTransfer, UNSPECIFIED_COLOR } from '../color';
-import type { BitstreamInfo } from './bitstream-info';
+import { type BitstreamInfo, HDR10_PLUS_SIGNATURE } from './bitstream-info';
 import { parseH264Sps } from './h264-sps';
 import { parseHevcSps } from './hevc-sps';
 
 const H264_SPS_TYPE = 7;
 const HEVC_UNIT_TYPE = { sps: 33, prefixSei: 39 };
-const SEI_TYPE = { alternativeTransfer: 147, alphaChannelInfo: 165 };
+const SEI_TYPE = { registeredUserData: 4, alternativeTransfer: 147, alphaChannelInfo: 165 };
 const EMULATION_PREVENTION_SEQUENCE = '\0\0\x03';
 /** Parameter sets and SEI messages precede the first slice. */
 const MAX_SAMPLE_UNIT_COUNT = 32;
@@ -88,14 +88,19 @@ export function parseHevcBitstream(config: Uint8Array, firstSample: Uint8Array):
     units.filter((unit) => unit[0] >> 1 === type).map((unit) => extractPayload(unit, 2));
 
   const sps = parseOptional(getPayloads(HEVC_UNIT_TYPE.sps)[0], parseHevcSps);
-  const messages = new Map(
-    getPayloads(HEVC_UNIT_TYPE.prefixSei).flatMap(
-      (sei) => parseOptional(sei, parseSeiMessages) ?? [],
-    ),
+  const messages = getPayloads(HEVC_UNIT_TYPE.prefixSei).flatMap(
+    (sei) => parseOptional(sei, parseSeiMessages) ?? [],
   );
-  const info = { bitDepth, ...sps, hasAlphaLayer: messages.has(SEI_TYPE.alphaChannelInfo) };
+  const findMessage = (seiType: number, signature = ''): Uint8Array | undefined =>
+    messages.find(([type, body]) => type === seiType && hasSignature(body, signature))?.[1];
+  const info = {
+    bitDepth,
+    ...sps,
+    hasAlphaLayer: findMessage(SEI_TYPE.alphaChannelInfo) !== undefined,
+    hasHdr10Plus: findMessage(SEI_TYPE.registeredUserData, HDR10_PLUS_SIGNATURE) !== undefined,
+  };
   // Backward-compatible HLG states an SDR transfer in the SPS and the real one in this message.
-  const transfer = messages.get(SEI_TYPE.alternativeTransfer)?.[0];
+  const transfer = findMessage(SEI_TYPE.alternativeTransfer)?.[0];
   if (transfer === undefined || getHdrTransfer(transfer) === null) return info;
   return { ...info, color: { ...(info.color ?? UNSPECIFIED_COLOR), transfer } };
 }

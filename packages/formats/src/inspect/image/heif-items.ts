@@ -135,8 +135,10 @@ export function getPrimaryItem(metaBoxes: Box[], items: HeifItems): HeifItem {
   return item;
 }
 
+/** Alternative renditions and stereo pairs. A vendor's own group need not have their layout. */
 export function parseEntityGroups(metaBoxes: Box[]): EntityGroup[] {
-  return parseBoxes(findBoxBody(metaBoxes, 'grpl')).map(({ type, body }) => {
+  const boxes = parseBoxes(findBoxBody(metaBoxes, 'grpl'));
+  return [...filterBoxes(boxes, 'altr'), ...filterBoxes(boxes, 'ster')].map(({ type, body }) => {
     const reader = parseFullBox(body).reader.skip(4);
     return { type, itemIds: readIds(reader, reader.readUint32(), 4) };
   });

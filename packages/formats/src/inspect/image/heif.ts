@@ -13,7 +13,7 @@ import { parseExifBlock } from '../../metadata/exif-reader';
 import { decodeXmp } from '../../metadata/xmp';
 import { parseMovie } from '../mp4/movie';
 import { parseVideoSampleEntry } from '../mp4/video-sample-entry';
-import { hasSamsungBlock, readSamsungTrailer, SAMSUNG_BLOCK_TYPE } from '../samsung-trailer';
+import { readSamsungTrailer } from '../samsung-trailer';
 import {
   type EntityGroup,
   getPrimaryItem,
@@ -24,6 +24,7 @@ import {
 import { describePrimaryPicture } from './heif-picture';
 import { type ByteRange, findDeclaredVideo } from './motion-photo';
 import { MAX_METADATA_BYTES, type ParsedImage } from './parsed-image';
+import { getSamsungContentFlags } from './samsung-content';
 
 const AUXILIARY_TYPE_PATTERN = {
   alpha: /(auxid:1|auxiliary:alpha)$/,
@@ -145,12 +146,11 @@ async function parseStill(
       items.some(({ type }) => type === 'tmap') ||
       hasAuxiliaryImage(items, AUXILIARY_TYPE_PATTERN.gainMap),
     hasAlphaChannel: hasAuxiliaryImage(items, AUXILIARY_TYPE_PATTERN.alpha),
-    hasDepth:
-      hasAuxiliaryImage(items, AUXILIARY_TYPE_PATTERN.depth) ||
-      hasSamsungBlock(samsungBlocks, SAMSUNG_BLOCK_TYPE.depthMap),
+    hasDepth: hasAuxiliaryImage(items, AUXILIARY_TYPE_PATTERN.depth),
     hasExtraImages: hasIndependentPicture(items, primary.id, groups),
     isSpatial,
     embeddedVideoBytes: video?.length ?? 0,
+    ...getSamsungContentFlags(samsungBlocks),
     exif,
     xmp,
   };

@@ -2,7 +2,7 @@ import type { ByteSource, ImageFormat, ImageInfo } from '@pare/contracts';
 import { hasLivePhotoIdentifier } from '../../metadata/apple-maker-note';
 import { createEmptyExif, getExifMetadata, getExifOrientation } from '../../metadata/exif-reader';
 import { applyOrientation } from '../../metadata/orientation';
-import { getXmpCaptureTime, getXmpLocation } from '../../metadata/xmp';
+import { getXmpCaptureTime, getXmpLocation, isPhotoSphere } from '../../metadata/xmp';
 import { assertValidSize } from '../geometry';
 import { parseBmp } from './bmp';
 import { parseGif } from './gif';
@@ -51,8 +51,11 @@ export async function inspectImage(source: ByteSource, format: ImageFormat): Pro
     hasAlphaChannel: false,
     hasDepth: false,
     hasExtraImages: false,
+    hasSoundClip: false,
+    hasEditHistory: false,
     isAnimated: false,
     isSpatial: false,
+    isSpherical: isPhotoSphere(xmp),
     embeddedVideoBytes: 0,
     ...properties,
     hasLivePhotoIdentifier: await hasLivePhotoIdentifier(exif),

@@ -35,6 +35,8 @@ interface ApplicationSegment extends JpegSegment {
 }
 
 export interface JpegHeader extends JpegFrame {
+  /** Every segment up to the scan header, which is the last. */
+  segments: JpegSegment[];
   applicationSegments: ApplicationSegment[];
   /** Where the entropy-coded data begins. */
   scanOffset: number;
@@ -72,15 +74,17 @@ async function readSegmentHeader(source: ByteSource, offset: number): Promise<Jp
 
 /** Walks the segments of the JPEG image that begins at `imageOffset`, up to its first scan. */
 export async function readJpegHeader(source: ByteSource, imageOffset: number): Promise<JpegHeader> {
+  const segments: JpegSegment[] = [];
   const applicationSegments: ApplicationSegment[] = [];
   let frame: JpegFrame | null = null;
   let offset = imageOffset + MARKER_BYTES;
   for (let index = 0; index < MAX_SEGMENT_COUNT; index++) {
     const segment = await readSegmentHeader(source, offset);
     const { marker, bodyStart, end } = segment;
+    segments.push(segment);
     if (marker === JPEG_MARKER.startOfScan) {
       if (!frame) throw createCorruptError('The JPEG frame header is missing');
-      return { ...frame, applicationSegments, scanOffset: end };
+      return { ...frame, segments, applicationSegments, scanOffset: end };
     }
     if (isFrameMarker(marker)) {
       frame = parseFrame(await readExactly(source, bodyStart, end - bodyStart));

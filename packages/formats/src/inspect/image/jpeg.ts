@@ -8,7 +8,7 @@ import {
   MARKER_BYTES,
 } from '../../containers/jpeg-segments';
 import { parseExifBlock } from '../../metadata/exif-reader';
-import { hasSamsungBlock, readSamsungTrailer, SAMSUNG_BLOCK_TYPE } from '../samsung-trailer';
+import { readSamsungTrailer } from '../samsung-trailer';
 import { type ColorModel, getImageColor } from './image-color';
 import { findAppendedImages } from './jpeg-appended-images';
 import {
@@ -20,6 +20,7 @@ import {
 } from './jpeg-header';
 import { findDeclaredVideo, findUndeclaredVideo, isVideoAnnounced } from './motion-photo';
 import { exceedsPixelLimit, type ParsedImage } from './parsed-image';
+import { getSamsungContentFlags } from './samsung-content';
 
 const END_OF_IMAGE = '\xff\xd9';
 const ICC_SIGNATURE = 'ICC_PROFILE\0';
@@ -27,6 +28,8 @@ const ICC_SEQUENCE_BYTES = 2;
 const COLOR_MODELS: Record<number, ColorModel | undefined> = { 1: 'gray', 4: 'cmyk' };
 /** The namespaces of GDepth and Dynamic Depth, Xiaomi's element, and a container item. */
 const DEPTH_XMP_PATTERN = /depthmap|:Semantic(=["']|>)Depth/i;
+const SOUND_XMP_PATTERN = /:Mime(=["']|>)audio\//;
+const SOUND_FILE_SIGNATURES = ['WAVEfmt ', '#!AMR'];
 
 async function endsWithEndMarker(source: ByteSource): Promise<boolean> {
   return hasSignature(await source.read(source.size - MARKER_BYTES, MARKER_BYTES), END_OF_IMAGE);
@@ -38,22 +41,23 @@ async function findImageEnd(source: ByteSource, scanOffset: number): Promise<num
   return markerOffset === null ? null : markerOffset + MARKER_BYTES;
 }
 
-/** The picture's base64 data can lie anywhere in megabytes of extended XMP, which is not read. */
-function hasXmpPicture(header: JpegHeader, xmp: string, prefix: string): boolean {
+/** An attachment's base64 data can lie anywhere in megabytes of extended XMP, which is not read. */
+function hasXmpAttachment(header: JpegHeader, xmp: string, prefix: string): boolean {
   const isExtended = filterSegments(header, EXTENDED_XMP_SIGNATURE).length > 0;
   return xmp.includes(isExtended ? `${prefix}:` : `${prefix}:Data`);
 }
 
-/** XMP outlives the depth map that it announces, so the data must be in it or after the image. */
-async function hasAnnouncedDepth(
-  source: ByteSource,
-  header: JpegHeader,
-  xmp: string,
-): Promise<boolean> {
-  if (hasXmpPicture(header, xmp, 'GDepth')) return true;
-  if (!DEPTH_XMP_PATTERN.test(xmp)) return false;
+/** XMP outlives what it announces, so an appended item counts only if data follows the image. */
+async function hasTrailer(source: ByteSource, header: JpegHeader): Promise<boolean> {
   const imageEnd = await findImageEnd(source, header.scanOffset);
   return imageEnd !== null && imageEnd < source.size;
+}
+
+async function hasUndeclaredSound(source: ByteSource, trailerOffset: number): Promise<boolean> {
+  for (const signature of SOUND_FILE_SIGNATURES) {
+    if ((await findSignature(source, signature, trailerOffset)) !== null) return true;
+  }
+  return false;
 }
 
 async function readAppendedContent(
@@ -72,15 +76,20 @@ async function readAppendedContent(
   // Cardboard Camera and VR180 keep the right eye's panorama in the XMP.
   const isSpatial =
     roles.includes('stereo-view') ||
-    (hasXmpPicture(header, xmp, 'GImage') && xmp.includes('GPano:'));
+    (hasXmpAttachment(header, xmp, 'GImage') && xmp.includes('GPano:'));
 
-  // A trailer that is located from the end of the file proves that the file is complete.
+  // A trailer that is located from the end of the file proves that the file has its end.
   const isComplete = imagesEnd < source.size || (await endsWithEndMarker(source));
+  let hasTrailerSound = false;
   if (!video && !isSpatial && (!isComplete || isVideoAnnounced(xmp))) {
     const lastScanOffset = Math.max(...[header, ...images].map(({ scanOffset }) => scanOffset));
     const trailerOffset = await findImageEnd(source, lastScanOffset);
-    if (trailerOffset !== null) video = await findUndeclaredVideo(source, trailerOffset);
-    else if (!isComplete) throw createTruncatedError('The file ends inside its JPEG image data');
+    if (trailerOffset !== null) {
+      video = await findUndeclaredVideo(source, trailerOffset);
+      hasTrailerSound = !video && (await hasUndeclaredSound(source, trailerOffset));
+    } else if (!isComplete) {
+      throw createTruncatedError('The file ends inside its JPEG image data');
+    }
   }
   return {
     isSpatial,
@@ -88,9 +97,14 @@ async function readAppendedContent(
     hasExtraImages: roles.includes('extra-view'),
     hasDepth:
       roles.includes('depth') ||
-      hasSamsungBlock(samsungBlocks, SAMSUNG_BLOCK_TYPE.depthMap) ||
-      (await hasAnnouncedDepth(source, header, xmp)),
+      hasXmpAttachment(header, xmp, 'GDepth') ||
+      (DEPTH_XMP_PATTERN.test(xmp) && (await hasTrailer(source, header))),
+    hasSoundClip:
+      hasTrailerSound ||
+      hasXmpAttachment(header, xmp, 'GAudio') ||
+      (SOUND_XMP_PATTERN.test(xmp) && (await hasTrailer(source, header))),
     embeddedVideoBytes: video?.length ?? 0,
+    ...getSamsungContentFlags(samsungBlocks),
   };
 }
 

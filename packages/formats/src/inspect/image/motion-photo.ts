@@ -1,11 +1,13 @@
 import type { ByteSource } from '@pare/contracts';
+import { ByteReader } from '../../binary/byte-reader';
 import { findSignature } from '../../binary/byte-source';
 import { hasSignature } from '../../binary/bytes';
 import { getXmpProperty } from '../../metadata/xmp';
-import { SAMSUNG_BLOCK_TYPE, type SamsungBlock } from '../samsung-trailer';
+import type { SamsungBlock } from '../samsung-trailer';
 
-/** A block header and the name `MotionPhoto_Data`. */
-const SAMSUNG_VIDEO_PREFIX_BYTES = 24;
+/** The block's type and the length of its name. */
+const SAMSUNG_BLOCK_HEADER_BYTES = 8;
+const MAX_SAMSUNG_BLOCK_COUNT = 32;
 const MAX_CONTAINER_ITEM_COUNT = 16;
 
 export interface ByteRange {
@@ -42,18 +44,24 @@ async function isVideoStart(source: ByteSource, offset: number): Promise<boolean
   return hasSignature(header, '\0\0\0') && hasSignature(header, 'ftyp', 4);
 }
 
+async function locateSamsungPayload(source: ByteSource, block: SamsungBlock): Promise<ByteRange> {
+  const header = await source.read(block.offset, SAMSUNG_BLOCK_HEADER_BYTES);
+  const nameLength = new ByteReader(header, { isLittleEndian: true }).skip(4).readUint32();
+  const prefixBytes = SAMSUNG_BLOCK_HEADER_BYTES + nameLength;
+  return { offset: block.offset + prefixBytes, length: block.length - prefixBytes };
+}
+
 /** XMP outlives the video that it announces, so a range counts only if a video starts there. */
 export async function findDeclaredVideo(
   source: ByteSource,
   xmp: string,
   samsungBlocks: SamsungBlock[],
 ): Promise<ByteRange | null> {
-  const samsungRanges = samsungBlocks
-    .filter(({ type }) => type === SAMSUNG_BLOCK_TYPE.motionPhoto)
-    .map(({ offset, length }) => ({
-      offset: offset + SAMSUNG_VIDEO_PREFIX_BYTES,
-      length: length - SAMSUNG_VIDEO_PREFIX_BYTES,
-    }));
+  // Motion photos, motion panoramas and surround shots each have their own block type.
+  const samsungRanges: ByteRange[] = [];
+  for (const block of samsungBlocks.slice(0, MAX_SAMSUNG_BLOCK_COUNT)) {
+    samsungRanges.push(await locateSamsungPayload(source, block));
+  }
   const candidates = [
     ...samsungRanges,
     ...alignRangesToEnd(getContainerItemLengths(xmp), source.size),

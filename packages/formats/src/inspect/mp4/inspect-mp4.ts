@@ -2,6 +2,7 @@ import type { ByteSource, MediaInfo, VideoContainer } from '@pare/contracts';
 import { assertWithinFile } from '../../binary/byte-source';
 import { createCorruptError, createTruncatedError } from '../../binary/format-errors';
 import { readBoxBody, requireFileBox } from '../../containers/boxes';
+import { hasSamsungBlock, readSamsungTrailer, SAMSUNG_BLOCK_TYPE } from '../samsung-trailer';
 import { orderAudioTracks, selectMainVideoTrack } from '../track-selection';
 import { describeAudioTrack } from './audio-tracks';
 import { measureTracks } from './measure-tracks';
@@ -9,6 +10,7 @@ import { type Movie, parseMovie, type Track } from './movie';
 import { getMovieMetadata } from './movie-metadata';
 import { type MovieTags, parseMovieTags } from './movie-tags';
 import { detectSlowMotion } from './slow-motion';
+import { hasSubtitleTrack } from './subtitle-tracks';
 import { readVideoFormat } from './video-format';
 
 /** Android appends its depth tracks as a second movie, which these keys locate. */
@@ -43,7 +45,8 @@ export async function inspectMp4(
 
   const tags = parseMovieTags(movie.boxes);
   const format = await readVideoFormat(source, mainTrack);
-  const isSlowMotion = await detectSlowMotion(source, mainTrack, tags);
+  const samsungBlocks = await readSamsungTrailer(source);
+  const isSlowMotion = detectSlowMotion(mainTrack, tags, samsungBlocks);
   if (!isSlowMotion && !format.isSpatial) {
     for (const { dataRange } of tracks) assertWithinFile(source, dataRange.end);
   }
@@ -62,6 +65,8 @@ export async function inspectMp4(
     maxFrameDurationSec: mainTrack.presented.maxSampleDurationSec,
     videoBitsPerSec: mainTrack.presented.bitsPerSec,
     hasDepth: hasDepthTrack(movie, tags),
+    hasSubtitles: hasSubtitleTrack(movie),
+    hasEditHistory: hasSamsungBlock(samsungBlocks, SAMSUNG_BLOCK_TYPE.editRecord),
     isSlowMotion,
     videoTrackIndex: mainTrack.index,
     videoTrackCount: videoTracks.length,

@@ -13,11 +13,11 @@ import {
 import type { Movie } from './movie';
 import { type MovieTags, parseUserDataBoxes } from './movie-tags';
 
-// In order of precedence: Apple's key, Android's key, the user data box and FFmpeg's key.
+// In order of precedence: Apple's key, Android's key, the user data boxes and FFmpeg's key.
 const DATE_KEYS = ['com.apple.quicktime.creationdate', '©day', 'date'];
 const LOCATION_KEYS = ['com.apple.quicktime.location.ISO6709', '©xyz', 'location'];
 const MAKE_KEYS = ['com.apple.quicktime.make', 'com.android.manufacturer', '©mak', 'make'];
-const MODEL_KEYS = ['com.apple.quicktime.model', 'com.android.model', '©mod', 'model'];
+const MODEL_KEYS = ['com.apple.quicktime.model', 'com.android.model', '©mod', 'mdln', 'model'];
 const UTC_OFFSET_KEY = 'com.samsung.android.utc_offset';
 /** Some older muxers count from 1970. Counted from 1904, these values would precede 1954. */
 const MAX_UNIX_CREATION_TIME_MS = Date.UTC(2020, 0, 1);

@@ -59,6 +59,16 @@ export function parseUserDataBoxes(movieBoxes: Box[]): Box[] {
   return filterBoxes(movieBoxes, 'udta').flatMap(({ body }) => parseBoxes(body));
 }
 
+/** The date of an MP4 that iOS exports, and Samsung's model, have no length or language field. */
+function parsePlainTextTags(userDataBoxes: Box[]): [string, string][] {
+  const samsungBoxes = parseBoxes(
+    findBoxBody(userDataBoxes, 'smta')?.subarray(FULL_BOX_PREFIX_BYTES),
+  );
+  return [...filterBoxes(userDataBoxes, 'date'), ...filterBoxes(samsungBoxes, 'mdln')].map(
+    ({ type, body }) => [type, decodeText(body.subarray(0, MAX_VALUE_BYTES))],
+  );
+}
+
 export function parseMovieTags(movieBoxes: Box[]): MovieTags {
   const userDataBoxes = parseUserDataBoxes(movieBoxes);
   const userDataTags = userDataBoxes
@@ -68,5 +78,5 @@ export function parseMovieTags(movieBoxes: Box[]): MovieTags {
       parseOptional(body, parseUserDataText) ?? '',
     ]);
   const metaTags = filterBoxes([...userDataBoxes, ...movieBoxes], 'meta').flatMap(parseMetaBox);
-  return new Map([...userDataTags, ...metaTags]);
+  return new Map([...parsePlainTextTags(userDataBoxes), ...userDataTags, ...metaTags]);
 }

@@ -40,6 +40,7 @@ export interface Track {
   timescale: number;
   edits: Edit[];
   referenceTypes: string[];
+  boxes: Box[];
   sampleEntry: Box;
   samples: SampleTable;
 }
@@ -92,9 +93,15 @@ function parseTrackHeader(
   };
 }
 
+export function parseHandlerType(trackBoxes: Box[]): string {
+  return parseFullBox(requireBoxBody(trackBoxes, 'mdia', 'hdlr'))
+    .reader.skip(4)
+    .readFourCc();
+}
+
 function parseTrack(trackBoxes: Box[], movie: MovieHeader): Track | null {
   const mediaBoxes = parseBoxes(requireBoxBody(trackBoxes, 'mdia'));
-  const handler = parseFullBox(requireBoxBody(mediaBoxes, 'hdlr')).reader.skip(4).readFourCc();
+  const handler = parseHandlerType(trackBoxes);
   if (!MEDIA_HANDLERS.includes(handler)) return null;
   const tableBoxes = parseBoxes(requireBoxBody(mediaBoxes, 'minf', 'stbl'));
   // Android's muxer leaves the table of a track that received no samples empty.
@@ -116,6 +123,7 @@ function parseTrack(trackBoxes: Box[], movie: MovieHeader): Track | null {
       isFragmented: movie.isFragmented,
     }),
     referenceTypes: parseBoxes(findBoxBody(trackBoxes, 'tref')).map(({ type }) => type),
+    boxes: trackBoxes,
     sampleEntry,
     samples,
   };

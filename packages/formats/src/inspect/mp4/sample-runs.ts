@@ -1,6 +1,6 @@
 import { createCorruptError } from '../../binary/format-errors';
 import { createTimeSlicer } from '../../time-slicer';
-import { getDataRange, RUN_ENTRY_BYTES, type SampleTable, sumSampleBytes } from './sample-table';
+import { RUN_ENTRY_BYTES, type SampleTable, sumSampleBytes } from './sample-table';
 import type { ByteCounter, TrackTimeline } from './track-timeline';
 
 /** A few milliseconds of work in an interpreter. */
@@ -26,7 +26,6 @@ export async function addTableRuns(table: SampleTable, timeline: TrackTimeline):
   const sumBytes: ByteCounter = (indexInRun, count) =>
     sumSampleBytes(table, index + indexInRun, count);
 
-  timeline.dataRange = getDataRange(table);
   while (index < sampleCount) {
     if (index === batchEnd) {
       batchEnd = Math.min(index + samplesPerBatch, sampleCount);

@@ -3,7 +3,7 @@ import { createCorruptError } from '../../binary/format-errors';
 import { type Box, findBoxBody, parseFullBox, requireBoxBody } from '../../containers/boxes';
 
 export const RUN_ENTRY_BYTES = 8;
-const CHUNK_RUN_ENTRY_BYTES = 12;
+export const CHUNK_RUN_ENTRY_BYTES = 12;
 
 /** Views of a track's tables as the file stores them. Nothing is expanded per sample. */
 export interface SampleTable {
@@ -65,7 +65,20 @@ export function sumSampleBytes(table: SampleTable, startIndex: number, count: nu
   return totalBytes;
 }
 
-function getChunkOffset({ chunkOffsets, offsetFieldBytes }: SampleTable, index: number): number {
+/** The length of the whole table, whatever part of it the edits present. */
+export function sumDurationTicks({ durationRuns }: SampleTable): number {
+  const tableBytes = durationRuns.byteLength;
+  let totalTicks = 0;
+  for (let offset = 0; offset < tableBytes; offset += RUN_ENTRY_BYTES) {
+    totalTicks += durationRuns.getUint32(offset) * durationRuns.getInt32(offset + 4);
+  }
+  return totalTicks;
+}
+
+export function getChunkOffset(
+  { chunkOffsets, offsetFieldBytes }: SampleTable,
+  index: number,
+): number {
   const offset = index * offsetFieldBytes;
   const firstWord = chunkOffsets.getUint32(offset);
   return offsetFieldBytes === 8

@@ -1,5 +1,4 @@
-import type { ByteSource } from '@pare/contracts';
-import { hasSamsungBlock, readSamsungTrailer, SAMSUNG_BLOCK_TYPE } from '../samsung-trailer';
+import { hasSamsungBlock, SAMSUNG_BLOCK_TYPE, type SamsungBlock } from '../samsung-trailer';
 import type { MeasuredTrack } from './measure-tracks';
 import type { MovieTags } from './movie-tags';
 
@@ -9,11 +8,11 @@ const FULL_RATE_PLAYBACK_KEY = 'com.apple.quicktime.full-frame-rate-playback-int
 const MIN_HIGH_SPEED_FRAMES_PER_SEC = 85;
 const MIN_SLOWDOWN_FACTOR = 1.5;
 
-export async function detectSlowMotion(
-  source: ByteSource,
+export function detectSlowMotion(
   track: MeasuredTrack,
   tags: MovieTags,
-): Promise<boolean> {
+  samsungBlocks: SamsungBlock[],
+): boolean {
   const framesPerSec = track.presented.samplesPerSec;
   const minCaptureRate = Math.max(
     MIN_HIGH_SPEED_FRAMES_PER_SEC,
@@ -25,5 +24,5 @@ export async function detectSlowMotion(
   const isSlowedByEdit = track.edits.some(({ rate }) => rate * MIN_SLOWDOWN_FACTOR <= 1);
   if (isSlowedByCamera || isSlowedByPlayer || isSlowedByEdit) return true;
   const { slowMotion, superSlowMotion } = SAMSUNG_BLOCK_TYPE;
-  return hasSamsungBlock(await readSamsungTrailer(source), slowMotion, superSlowMotion);
+  return hasSamsungBlock(samsungBlocks, slowMotion, superSlowMotion);
 }

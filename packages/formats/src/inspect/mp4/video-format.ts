@@ -1,11 +1,17 @@
 import type { ByteSource, PixelSize, VideoColor, VideoInfo } from '@pare/contracts';
 import { ByteReader } from '../../binary/byte-reader';
+import { decodeLatin1, hasSignature } from '../../binary/bytes';
 import { parseOptional } from '../../binary/format-errors';
-import { type Box, findBoxBody, FULL_BOX_PREFIX_BYTES } from '../../containers/boxes';
+import { type Box, filterBoxes, findBoxBody, FULL_BOX_PREFIX_BYTES } from '../../containers/boxes';
 import type { BitstreamInfo } from '../codecs/bitstream-info';
 import { parseConfigBoxes, SAMPLE_HEADER_BYTES } from '../codecs/parse-bitstream';
 import { findContainerColor, getHdrTransfer, isSpecified, mergeColors, TRANSFER } from '../color';
-import { applyCleanAperture, getVideoDisplaySize, toAspectRatio } from '../geometry';
+import {
+  applyCleanAperture,
+  getUprightAperture,
+  getVideoDisplaySize,
+  toAspectRatio,
+} from '../geometry';
 import type { MeasuredTrack } from './measure-tracks';
 import { parseVideoSampleEntry, type VideoSampleEntry } from './video-sample-entry';
 
@@ -15,17 +21,24 @@ const BASE_LAYER = { incompatible: 0, sdr: 2, hlg: 4 };
 const BT_2020 = 9;
 const IPT_MATRIX = 15;
 const BITS_PER_PIXEL_WITH_ALPHA = 32;
+const SPHERICAL_UUID = '\xff\xcc\x82\x63\xf8\x55\x4a\x93\x88\x14\x58\x7a\x02\x52\x1f\xdd';
+const MAX_SPHERICAL_XML_BYTES = 16 * 1024;
+const STEREO_XML_PATTERN = /StereoMode>\s*(top-bottom|left-right)/;
 
 export type VideoFormat = Pick<
   VideoInfo,
   | 'codec'
   | 'displaySize'
+  | 'cleanAperture'
   | 'bitDepth'
   | 'color'
   | 'hdrTransfer'
   | 'hasDolbyVision'
+  | 'hasHdr10Plus'
+  | 'hasLogTransfer'
   | 'hasAlphaChannel'
   | 'isSpatial'
+  | 'isSpherical'
 >;
 
 function findDolbyVisionBaseLayer(boxes: Box[]): number | null {
@@ -70,6 +83,14 @@ function getDisplaySize(
   return getVideoDisplaySize(croppedSize, pixelAspectRatio ?? 1, track.rotation);
 }
 
+/** Version 1 of Google's spherical video metadata. Version 2 has the `sv3d` and `st3d` boxes. */
+function findSphericalXml(track: MeasuredTrack): string | null {
+  const box = filterBoxes(track.boxes, 'uuid').find(({ body }) =>
+    hasSignature(body, SPHERICAL_UUID),
+  );
+  return box ? decodeLatin1(box.body.subarray(0, MAX_SPHERICAL_XML_BYTES)) : null;
+}
+
 export async function readVideoFormat(
   source: ByteSource,
   track: MeasuredTrack,
@@ -85,16 +106,23 @@ export async function readVideoFormat(
   const hasAlphaLayer = hasBox('almo') || bitstream.hasAlphaLayer === true;
   const canHaveAlphaPlane = codec === 'prores' || codec === 'other';
   const stereoMode = findBoxBody(boxes, 'st3d')?.[FULL_BOX_PREFIX_BYTES] ?? 0;
+  const sphericalXml = findSphericalXml(track);
+  const hasPackedViews = stereoMode !== 0 || STEREO_XML_PATTERN.test(sphericalXml ?? '');
+  const storedSize = bitstream.size ?? entry.size;
   return {
     codec,
     displaySize: getDisplaySize(track, entry, bitstream),
+    cleanAperture: getUprightAperture(storedSize, findBoxBody(boxes, 'clap'), track.rotation),
     bitDepth: bitstream.bitDepth ?? (codec === 'prores' ? 10 : 8),
     color,
     hdrTransfer: getHdrTransfer(color.transfer),
     hasDolbyVision: baseLayer !== null,
+    hasHdr10Plus: bitstream.hasHdr10Plus === true,
+    hasLogTransfer: hasBox('logs'),
     hasAlphaChannel:
       hasAlphaLayer || (canHaveAlphaPlane && entry.bitsPerPixel === BITS_PER_PIXEL_WITH_ALPHA),
     // The second layer of layered HEVC is either the other eye's view or an alpha channel.
-    isSpatial: hasBox('vexu') || (hasBox('lhvC') && !hasAlphaLayer) || stereoMode !== 0,
+    isSpatial: hasBox('vexu') || (hasBox('lhvC') && !hasAlphaLayer) || hasPackedViews,
+    isSpherical: hasBox('sv3d') || sphericalXml !== null,
   };
 }

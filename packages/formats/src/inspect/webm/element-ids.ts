@@ -29,6 +29,7 @@ export const ELEMENT_ID = {
   stereoMode: 0x53b8,
   alphaMode: 0x53c0,
   projection: 0x7670,
+  projectionType: 0x7671,
   projectionRoll: 0x7675,
   color: 0x55b0,
   matrixCoefficients: 0x55b1,

@@ -16,7 +16,7 @@ import { scanSegment, type SegmentScan } from './segment-scan';
 import { getWebmMetadata } from './webm-metadata';
 import { parseWebmVideoFormat } from './webm-video-format';
 
-const TRACK_TYPE = { video: 1, audio: 2 };
+const TRACK_TYPE = { video: 1, audio: 2, subtitle: 17 };
 const NANOSECONDS_PER_SEC = 1e9;
 const DEFAULT_TICK_NANOSECONDS = 1e6;
 const DEFAULT_SAMPLE_RATE_HZ = 8000;
@@ -134,6 +134,8 @@ export async function inspectWebm(source: ByteSource): Promise<MediaInfo> {
     maxFrameDurationSec: mainTrack.maxFrameDurationSec,
     videoBitsPerSec: mainTrack.bitsPerSec,
     hasDepth: false,
+    hasSubtitles: findTrackEntries(scan, TRACK_TYPE.subtitle).length > 0,
+    hasEditHistory: false,
     isSlowMotion: false,
     videoTrackIndex: mainTrack.index,
     videoTrackCount: videoEntries.length,

@@ -23,6 +23,8 @@ const CODECS = new Map<string, SourceVideoCodec>([
   ['V_MPEG4/ISO/ASP', 'mpeg4'],
 ]);
 const FULL_RANGE = 2;
+/** VP9 has no metadata of its own, so HDR10+ travels in ITU-T T.35 block additions. */
+const T35_ADDITION_TYPE = 4;
 
 type Geometry = Pick<VideoInfo, 'displaySize' | 'rotation'>;
 
@@ -63,16 +65,26 @@ export function parseWebmVideoFormat(
   const bitstream = parseCodecPrivate(codec, findBody(entry, ELEMENT_ID.codecPrivate), firstFrame);
   const containerColor = parseColor(parseElements(findBody(video, ELEMENT_ID.color)));
   const color = mergeColors(containerColor, bitstream.color ?? null);
+  const additions = parseEach(entry, ELEMENT_ID.blockAdditionMapping);
+  const projection = parseElements(findBody(video, ELEMENT_ID.projection));
   return {
     codec,
     ...parseGeometry(video),
+    cleanAperture: null,
     bitDepth: bitstream.bitDepth ?? 8,
     color,
     hdrTransfer: getHdrTransfer(color.transfer),
-    hasDolbyVision: parseEach(entry, ELEMENT_ID.blockAdditionMapping).some((mapping) =>
+    hasDolbyVision: additions.some((mapping) =>
       DOLBY_VISION_BOX_TYPES.includes(findString(mapping, ELEMENT_ID.blockAdditionType)),
     ),
+    hasHdr10Plus:
+      bitstream.hasHdr10Plus === true ||
+      additions.some(
+        (mapping) => findInteger(mapping, ELEMENT_ID.blockAdditionType) === T35_ADDITION_TYPE,
+      ),
+    hasLogTransfer: false,
     hasAlphaChannel: Boolean(findInteger(video, ELEMENT_ID.alphaMode)),
     isSpatial: Boolean(findInteger(video, ELEMENT_ID.stereoMode)),
+    isSpherical: Boolean(findInteger(projection, ELEMENT_ID.projectionType)),
   };
 }

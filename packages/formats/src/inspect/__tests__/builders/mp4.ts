@@ -30,6 +30,7 @@ export interface TrackOptions {
   chunkOffset?: number;
   /** Takes precedence over the generated tables. */
   tableBoxes?: Part;
+  trackBoxes?: Part;
 }
 
 export interface MovieOptions {
@@ -117,6 +118,7 @@ function buildTrack(options: TrackOptions, index: number) {
       toInt16(1920, 0, 1080, 0),
     ),
     buildBox('edts', buildTable('elst', edits)),
+    options.trackBoxes ?? [],
     buildBox(
       'mdia',
       buildFullBox('mdhd', toInt32(0, 0, TIMESCALE, 0, 0)),
