@@ -90,6 +90,7 @@ describe('an encoder that reports success', () => {
     ['freezes', 'picture', ['-vf', 'trim=end=2,tpad=stop=30:stop_mode=clone']],
     ['has its chroma planes swapped', 'picture', ['-vf', 'swapuv']],
     ['has no sound', 'sound', ['-an']],
+    ['has a muted sound track', 'sound', ['-af', 'volume=0', '-c:a', 'aac']],
     ['ends early', 'duration', ['-t', '2.5']],
   ])('fails an output that %s, naming the %s', async (_title, property, faultArguments) => {
     expect((await runJobWithFault(faultArguments)).job.mismatchedProperties).toContain(property);

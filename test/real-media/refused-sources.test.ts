@@ -119,6 +119,25 @@ describe('bad sources', () => {
     ]);
   });
 
+  it.each([1, 6])(
+    'fails a JPEG of orientation %d whose image data is cut before an end marker',
+    async (orientation) => {
+      const jpeg = await drawPicture().withMetadata({ orientation }).jpeg().toBuffer();
+      const bytes = Buffer.concat([jpeg.subarray(0, -500), jpeg.subarray(-2)]);
+      const job = await runJob(await createFile('cut.jpg', bytes));
+      expect(job).toMatchObject({ state: 'failed', error: 'truncated-file' });
+    },
+  );
+
+  it('does not take a grey border for missing JPEG data', async () => {
+    const jpeg = await drawPicture()
+      .extend({ bottom: 80, background: '#808080' })
+      .jpeg()
+      .toBuffer();
+    const job = await runJob(await createFile('grey.jpg', jpeg), { photoFormat: 'jpeg' });
+    expect(job.state).toBe('saved');
+  });
+
   it('refuses a photo above 250 megapixels by its header', async () => {
     const jpeg = await drawPicture().jpeg().toBuffer();
     const frameHeaderOffset = jpeg.indexOf('ffc0', 0, 'hex');

@@ -14,6 +14,7 @@ import { describeCopy, verifyOutput } from '../verification';
 import { createPlanRunner, type EncodedFile } from './plan-runner';
 import { dropDecreasingProgress, scaleProgress } from './progress';
 import { encodeToTarget, missesTarget } from './size-target';
+import { assertCompleteSource } from './source-integrity';
 
 const ENCODED_PROGRESS = 0.96;
 
@@ -25,6 +26,8 @@ export async function encodeWork(
 ): Promise<EncodeOutcome> {
   const { source, preset } = work;
   const { signal } = context;
+  await assertCompleteSource(services, work, signal);
+
   const onProgress = dropDecreasingProgress(context.onProgress);
   const runner = createPlanRunner(services, source.uri, context);
   let verifiedFile: EncodedFile | undefined;

@@ -11,9 +11,9 @@ import {
   throwIfCancelled,
   type VideoInfo,
 } from '@pare/contracts';
-import { hasSamePngSamples } from '@pare/formats';
+import { hasSamePngSamples, probeSoundContent } from '@pare/formats';
 
-import { inspectUri } from '../pipeline/inspect-uri';
+import { inspectUri, openByteSource } from '../pipeline/inspect-uri';
 import { checkImageFacts } from './check-image-facts';
 import { checkVideoFacts } from './check-video-facts';
 import { findPhotoFault, findVideoFault } from './sample-pictures';
@@ -48,6 +48,19 @@ async function findPngFault(
   const output = await files.read(outputUri, 0, outputBytes);
   const isIdentical = await hasSamePngSamples(source, output, { zlib: files, signal });
   return isIdentical ? null : 'The samples are not identical';
+}
+
+async function checkSound(
+  files: Files,
+  { plan, sourceUri, outputUri }: VerificationRequest,
+  output: VideoInfo | ImageInfo,
+): Promise<PropertyMismatch[]> {
+  const isMuted =
+    plan.type === 'video' &&
+    output.type === 'video' &&
+    (await probeSoundContent(await openByteSource(files, outputUri), output)) === 'silence' &&
+    (await probeSoundContent(await openByteSource(files, sourceUri), plan.source)) === 'signal';
+  return isMuted ? [{ property: 'sound', detail: 'The sound track holds only silence' }] : [];
 }
 
 async function checkPicture(
@@ -86,6 +99,9 @@ async function readAndCompare(
     return { status: 'rejected', mismatches: [{ property: 'format', detail }] };
   }
   if (mismatches.length === 0) {
+    mismatches = await checkSound(services.files, request, outputInfo);
+  }
+  if (mismatches.length === 0) {
     throwIfCancelled(request.signal);
     mismatches = await checkPicture(services, request, outputInfo);
   }
@@ -94,7 +110,7 @@ async function readAndCompare(
     : { status: 'verified', outputInfo };
 }
 
-/** Reads the output and holds it against the plan: first its header, then its picture. */
+/** Reads the output and holds it against the plan: its header, its sound, then its picture. */
 export async function verifyOutput(
   services: ReadServices,
   request: VerificationRequest,
