@@ -1,4 +1,3 @@
-import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -13,6 +12,7 @@ import {
   readFramePixels,
   readFrameTimes,
   runFfmpeg,
+  tagQuarterTurn,
   type VideoOptions,
 } from '../support';
 import { readVideoTags } from '../support/read-capture-tags';
@@ -25,16 +25,6 @@ function createVideo(options: VideoOptions = {}, fileName = 'clip.mp4') {
 
 async function compareFirstFrames(firstPath: string, secondPath: string) {
   return measureDifference(await readFramePixels(firstPath), await readFramePixels(secondPath));
-}
-
-/** Patches the first track's matrix, since FFmpeg's option for this differs between versions. */
-async function tagQuarterTurn(filePath: string) {
-  const bytes = await readFile(filePath);
-  const matrixOffset = bytes.indexOf('tkhd', bytes.lastIndexOf('moov')) + 44;
-  [0, 1, 0, -1, 0].forEach((value, index) =>
-    bytes.writeInt32BE(value * 0x10000, matrixOffset + index * 4),
-  );
-  await writeFile(filePath, bytes);
 }
 
 /** The first of each run of times that lie less than half a second apart. */
@@ -187,6 +177,12 @@ describe('sound', () => {
   it('field case: a clip with no audio succeeds', async () => {
     const { outputPath } = await compressFile(await createVideo({ audioSource: null }));
     expect((await probeVideo(outputPath)).streams).toMatchObject([{ codec_name: 'hevc' }]);
+  });
+
+  it('verifies the copy of a clip whose own sound is silence at a high bitrate', async () => {
+    const options = { audioSource: 'anullsrc', outputArguments: ['-c:a', 'pcm_s16le'] };
+    const { job } = await compressFile(await createVideo(options, 'muted.mov'));
+    expect(job.state).toBe('saved');
   });
 
   it.each([

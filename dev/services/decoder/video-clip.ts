@@ -1,5 +1,6 @@
 import type { TimeRange, VideoInfo } from '@pare/contracts';
 import {
+  buildApertureFilters,
   buildInputArguments,
   buildSeekOptions,
   buildTimingArguments,
@@ -44,6 +45,7 @@ function buildClipArguments(video: VideoFile, range: TimeRange, outputPath: stri
     ...FRAME_TIME_FILTERS,
     // Only the first frame moves, so two clips of one range present their frames at equal times.
     "setpts='if(eq(N,0),0,PTS)'",
+    ...buildApertureFilters(video.info),
     ...buildClipFilters(video.info, { width: roundUpToEven(width), height: roundUpToEven(height) }),
   ];
   const inputOptions = [

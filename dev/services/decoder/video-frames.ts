@@ -1,7 +1,12 @@
 import type { Readable } from 'node:stream';
 import { PareError, type PixelSize, type VideoInfo } from '@pare/contracts';
 import pLimit from 'p-limit';
-import { buildInputArguments, buildSeekOptions, type VideoFile } from '../tools/ffmpeg-options';
+import {
+  buildApertureFilters,
+  buildInputArguments,
+  buildSeekOptions,
+  type VideoFile,
+} from '../tools/ffmpeg-options';
 import { runProgram } from '../tools/run-program';
 import {
   FRAME_TIME_FILTERS,
@@ -95,9 +100,15 @@ async function runPass<Picture>(
   { timesSec, filters, size, pixelFormat, convertPixels, signal }: FrameRequest<Picture>,
   seekSec: number,
 ): Promise<DecodedFrame<Picture>[] | null> {
+  const passFilters = [
+    ...FRAME_TIME_FILTERS,
+    ...buildSelectionFilters(timesSec),
+    ...buildApertureFilters(video.info),
+    ...filters,
+  ];
   const passArguments = [
     buildInputArguments(video, ['-copyts', '-noaccurate_seek', ...buildSeekOptions(seekSec)]),
-    ['-vf', [...FRAME_TIME_FILTERS, ...buildSelectionFilters(timesSec), ...filters].join(',')],
+    ['-vf', passFilters.join(',')],
     ['-frames:v', `${timesSec.length}`, '-fps_mode', 'passthrough', '-threads', '1'],
     ['-pix_fmt', pixelFormat, '-f', 'rawvideo', 'pipe:1'],
   ].flat();

@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { AudioPlan, CaptureMetadata, VideoPlan } from '@pare/contracts';
 import { formatIso6709, formatQuickTimeDate } from '@pare/formats';
 import {
+  buildApertureFilters,
   buildEncoderInputFilters,
   buildInputArguments,
   buildSeekOptions,
@@ -26,6 +27,7 @@ function buildFilters(plan: VideoPlan): string[] {
   return [
     ...(plan.timeRange ? ['setpts=PTS-STARTPTS'] : []),
     ...(plan.frameRateLimit ? [buildFrameDropFilter(plan.frameRateLimit)] : []),
+    ...buildApertureFilters(plan.source),
     ...buildEncoderInputFilters(plan.displaySize, plan.color, plan.bitDepth),
   ];
 }

@@ -45,6 +45,16 @@ export function buildInputArguments({ filePath, info }: VideoFile, options: stri
   ].flat();
 }
 
+/** FFmpeg applies a clean aperture itself from version 7.1 on, and this crop then removes nothing. */
+export function buildApertureFilters({ cleanAperture }: VideoInfo): string[] {
+  if (!cleanAperture) {
+    return [];
+  }
+  const { width, height, offsetX, offsetY } = cleanAperture;
+  const size = `'min(iw,${width})':'min(ih,${height})'`;
+  return [`crop=${size}:(iw-ow)/2+(${offsetX}):(ih-oh)/2+(${offsetY})`];
+}
+
 /** Writes each frame at its own timestamp, and presents the last one until `durationSec`. */
 export function buildTimingArguments(durationSec: number, framesPerSec: number): string[] {
   // FFmpeg 5 loses frame durations in its encoders, so a long last frame would be cut short. The
