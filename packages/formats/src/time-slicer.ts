@@ -1,7 +1,10 @@
 import { type CancellationSignal, throwIfCancelled } from '@pare/contracts';
 
-/** Leaves room under the 50 ms after which a blocked JavaScript thread shows as lag. */
-const SLICE_DURATION_MS = 24;
+/**
+ * A JavaScript thread that is blocked for 50 ms shows as lag, and the slices of concurrent loops run
+ * back to back. Indexing, a view and the survey make three.
+ */
+const SLICE_DURATION_MS = 12;
 
 export interface TimeSlicer {
   isSliceOver(): boolean;

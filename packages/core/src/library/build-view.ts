@@ -43,10 +43,11 @@ export async function buildView(
     const end = Math.min(start + ENTRIES_PER_CLOCK_CHECK, entries.length);
     for (let index = start; index < end; index++) {
       const entry = entries[index];
-      const bytes = entry.bytes ?? 0;
+      const { asset, details } = entry.item;
+      const bytes = details ? details.bytes : 0;
       if (bytes < minBytes) continue;
-      if (kind !== null && entry.kind !== kind) continue;
-      if (isCloudOnly && !entry.item.details?.isCloudOnly) continue;
+      if (kind !== null && (details ?? asset).kind !== kind) continue;
+      if (isCloudOnly && !details?.isCloudOnly) continue;
       if (albumAssetIds && !albumAssetIds.has(entry.id)) continue;
       if (isNotCompressed && isCompressed(entry)) continue;
 
@@ -62,7 +63,7 @@ export async function buildView(
       }
       assetIds[assetCount++] = entry.id;
       totalBytes += bytes;
-      if (entry.bytes !== null) detailedCount++;
+      if (details) detailedCount++;
     }
   }
 

@@ -1,15 +1,9 @@
-import type { Asset, LibraryItem, MediaKind } from '@pare/contracts';
+import type { Asset, LibraryItem } from '@pare/contracts';
 
-/**
- * A mutable holder, so that replacing the immutable `item` updates every list at once. The fields
- * that each query reads are repeated here, which spares it three dereferences an item.
- */
+/** A mutable holder, so that replacing the immutable `item` updates every list at once. */
 export interface IndexEntry {
   readonly id: string;
   readonly dateSec: number;
-  kind: MediaKind;
-  /** `null` until the details have loaded. */
-  bytes: number | null;
   item: LibraryItem;
   /** The latest listing that contained the asset. */
   listingId: number;
@@ -21,8 +15,6 @@ export function createEntry(asset: Asset, listingId: number): IndexEntry {
   return {
     id: asset.id,
     dateSec: Math.floor(asset.displayDateMs / 1000),
-    kind: asset.kind,
-    bytes: null,
     item: { asset, details: null, inspection: null },
     listingId,
     chunkIndex: null,

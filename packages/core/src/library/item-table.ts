@@ -31,9 +31,10 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
   let revision = 0;
 
   function forgetDetails(entry: IndexEntry): void {
-    if (entry.bytes === null) return;
+    const { details } = entry.item;
+    if (!details) return;
     detailedCount--;
-    totalBytes -= entry.bytes;
+    totalBytes -= details.bytes;
     copies.removeEntry(entry);
   }
 
@@ -102,8 +103,6 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
       if (entry.item.details && isShallowEqual(entry.item.details, details)) return false;
       forgetDetails(entry);
       entry.item = { asset, details, inspection };
-      entry.kind = kind;
-      entry.bytes = bytes;
       detailedCount++;
       totalBytes += bytes;
       copies.addEntry(entry);

@@ -3,6 +3,7 @@ import type {
   Estimator,
   LibraryIndex,
   LibraryItem,
+  Loss,
   Preset,
   SpaceCandidate,
   SpaceSurvey,
@@ -38,6 +39,15 @@ export function createSurveyor(dependencies: SurveyorDependencies): SurveyLibrar
   // Items are immutable, so each is estimated once for a preset.
   let candidateByItem = new WeakMap<LibraryItem, SpaceCandidate | null>();
   let estimatedPreset: Preset | null = null;
+  const lossesByKey = new Map<string, readonly Loss[]>();
+
+  /** An array for each candidate would be a third of the survey's memory. */
+  function internLosses(losses: readonly Loss[]): readonly Loss[] {
+    const key = losses.join();
+    const sharedLosses = lossesByKey.get(key);
+    if (!sharedLosses) lossesByKey.set(key, losses);
+    return sharedLosses ?? losses;
+  }
 
   function estimateCandidate(item: LibraryItem, preset: Preset): SpaceCandidate | null {
     const { outputBytes, encodeSec, losses } = estimator.estimateItem(item, preset);
@@ -45,7 +55,14 @@ export function createSurveyor(dependencies: SurveyorDependencies): SurveyLibrar
     const { id: assetId, bytes: sourceBytes, isFavorite } = item.details;
     const savingBytes = sourceBytes - outputBytes;
     if (savingBytes <= sourceBytes * MIN_AUTO_SAVE_SAVING) return null;
-    return { assetId, isFavorite, sourceBytes, savingBytes, encodeSec, losses };
+    return {
+      assetId,
+      isFavorite,
+      sourceBytes,
+      savingBytes,
+      encodeSec,
+      losses: internLosses(losses),
+    };
   }
 
   function getCandidate(item: LibraryItem, preset: Preset): SpaceCandidate | null {
