@@ -1,6 +1,6 @@
 import type { EncoderCapabilities, Loss, Preset, VideoInfo } from '@pare/contracts';
 
-import { canKeepGainMap, planAudio } from '../planning';
+import { canKeepGainMap, isLosslessPng, planAudio } from '../planning';
 import type { SourceFacts } from './source-facts';
 
 function getVideoLosses(
@@ -35,7 +35,8 @@ export function getLosses(
   if (facts.kind === 'live' || (image && image.embeddedVideoBytes > 0)) losses.push('motion');
   if (image?.hasSoundClip) losses.push('sound-clip');
   if (image?.hasDepth) losses.push('depth');
-  if (image?.isSpherical) losses.push('spherical-view');
+  // Only a lossless PNG keeps its XMP, which holds the projection.
+  if (image?.isSpherical && !isLosslessPng(facts.kind, preset)) losses.push('spherical-view');
   if (image?.hasExtraImages || facts.representsBurst) losses.push('extra-images');
   if (facts.flags.hasGainMap === 'yes' && !canKeepGainMap(preset.photoFormat, capabilities)) {
     losses.push('hdr');

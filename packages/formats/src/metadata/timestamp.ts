@@ -28,6 +28,8 @@ export function isPlausibleDate(epochMs: number): boolean {
 }
 
 export function parseOffsetMinutes(text: string | null): number | null {
+  // Not valid in Exif, but unambiguous.
+  if (text === 'Z') return 0;
   const match = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/.exec(text?.trim() ?? '');
   if (!match) return null;
   const minutes = Number(match[2]) * 60 + Number(match[3] ?? 0);

@@ -154,6 +154,7 @@ describe('getLosses', () => {
     [['sound-clip'], createPhoto({ hasSoundClip: true })],
     [['spherical-view'], createPhoto({ isSpherical: true })],
     [['spherical-view'], createVideo({ isSpherical: true })],
+    [[], createPhoto({ format: 'png', isSpherical: true })],
     [['subtitles'], createVideo({ hasSubtitles: true })],
     [['hdr'], createVideo({ hasLogTransfer: true })],
     [['hdr10-plus'], createVideo({ hasHdr10Plus: true })],

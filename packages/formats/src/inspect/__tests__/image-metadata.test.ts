@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { IMAGE_TAG } from '../../containers/tiff-tags';
+import { EXIF_TAG, IMAGE_TAG } from '../../containers/tiff-tags';
 import { createPadding, joinBytes, type Part, toInt32, toInt8 } from './builders/bytes';
 import { buildExifSegment, buildJpeg, buildSegment, buildXmpSegment } from './builders/jpeg';
 import { inspectImageBytes } from './builders/sources';
@@ -49,6 +49,15 @@ describe('photo metadata', () => {
   ])('reads a sole modification date beside %s as %s', async (_, expected, fields) => {
     const block = buildTiff({ ...fields, [IMAGE_TAG.modifyDate]: '2022:02:03 14:44:07' });
     expect((await readExifMetadata(block)).capturedAt).toBe(expected);
+  });
+
+  it('reads the offset "Z" as +00:00', async () => {
+    const fields = {
+      [TAG.dateTimeOriginal]: '2019:01:01 12:00:00',
+      [EXIF_TAG.offsetTimeOriginal]: 'Z',
+    };
+    const metadata = await readExifMetadata(buildTiff({ [TAG.exif]: fields }));
+    expect(metadata.capturedAt).toBe('2019-01-01T12:00:00+00:00');
   });
 
   it('finds a date that is in the image directory', async () => {
