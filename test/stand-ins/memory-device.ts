@@ -11,6 +11,7 @@ export class DeviceState {
   /** Every notification that was shown. */
   readonly notifications: LocalNotification[] = [];
   readonly sharedUris: string[] = [];
+  readonly sharedFileNames: (string | undefined)[] = [];
   hasNotificationPermission = true;
   isKeepAwake = false;
   settingsOpenCount = 0;
@@ -44,8 +45,9 @@ export function createMemoryDevice(state: DeviceState, disk: Disk): Device {
     async showNotification(notification) {
       if (state.hasNotificationPermission) state.notifications.push(notification);
     },
-    async shareFile(uri) {
+    async shareFile(uri, fileName) {
       state.sharedUris.push(uri);
+      state.sharedFileNames.push(fileName);
     },
     async openSystemSettings() {
       state.settingsOpenCount++;

@@ -32,7 +32,8 @@ export function createDevice(paths: SandboxPaths, system: SystemModel): Device {
     // The simulated phone always allows notifications.
     requestNotificationPermission: async () => {},
     showNotification: ({ title, body }) => showMessage(`Notification: ${title}. ${body}`),
-    shareFile: (uri) => showMessage(`Share sheet: ${path.basename(paths.resolvePath(uri))}`),
+    shareFile: (uri, fileName) =>
+      showMessage(`Share sheet: ${fileName ?? path.basename(paths.resolvePath(uri))}`),
     openSystemSettings: () => showMessage('System settings opened'),
   };
 }

@@ -30,7 +30,10 @@ export interface Device extends Subscribable<DeviceStatus> {
   requestNotificationPermission(): Promise<void>;
   /** Replaces the previous notification. Does nothing without permission. */
   showNotification(notification: LocalNotification): Promise<void>;
-  /** Resolves when the share sheet closes, whether or not the user shared. */
-  shareFile(uri: string): Promise<void>;
+  /**
+   * Resolves when the share sheet closes, whether or not the user shared. `fileName` is the name
+   * that the recipient sees, without a directory. It defaults to the file's own name.
+   */
+  shareFile(uri: string, fileName?: string): Promise<void>;
   openSystemSettings(): Promise<void>;
 }

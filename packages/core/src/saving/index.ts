@@ -1,1 +1,6 @@
-export { getCopyNamePrefix, isCopyFileName, parseCopyNamePrefix } from './copy-file-name';
+export {
+  createCopyFileName,
+  getCopyNamePrefix,
+  isCopyFileName,
+  parseCopyNamePrefix,
+} from './copy-file-name';

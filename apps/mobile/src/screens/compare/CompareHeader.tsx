@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { runAction } from '../../stores/toast-store';
 import { formatBytes, formatFileName } from '../../utils/format';
 import type { ComparedItem } from './compared-item';
-import { shareFile } from './media/resources';
+import { shareCopy } from './media/resources';
 
 interface CompareHeaderProps {
   item: ComparedItem;
@@ -59,7 +59,7 @@ export function CompareHeader({ item, isDecided }: CompareHeaderProps): ReactEle
               id: 'share',
               icon: 'export-variant',
               title: t('actions.share'),
-              onPress: () => runAction(shareFile(item.copyLocation)),
+              onPress: () => runAction(shareCopy(item)),
             },
           ]}
         />

@@ -5,8 +5,9 @@ import {
   type StillRequest,
   type TimeRange,
 } from '@pare/contracts';
+import { getUnsavedCopyName } from '../../../stores/copy-name';
 import { getEngine, getRuntime } from '../../../stores/engine-store';
-import type { FileLocation } from '../compared-item';
+import type { ComparedItem, FileLocation } from '../compared-item';
 
 // Each resource here lives until its `signal` aborts. One that arrives later is released at once.
 
@@ -60,10 +61,11 @@ export async function renderStill(
   return still;
 }
 
-export async function shareFile(location: FileLocation): Promise<void> {
+export async function shareCopy({ jobId, copyLocation }: ComparedItem): Promise<void> {
   const controller = new AbortController();
   try {
-    await getRuntime().services.device.shareFile(await openFile(location, controller.signal));
+    const uri = await openFile(copyLocation, controller.signal);
+    await getRuntime().services.device.shareFile(uri, getUnsavedCopyName(jobId));
   } finally {
     controller.abort();
   }
