@@ -1,5 +1,5 @@
 import { type Palette, radius, sizes, spacing } from '@pare/design-tokens';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { createThemedStyles, useTheme } from '../theme/theme';
@@ -15,6 +15,8 @@ const LABEL_COLORS: Record<ButtonVariant | 'disabled', keyof Palette> = {
   dangerOutline: 'danger',
   disabled: 'muted',
 };
+
+const IsInRowContext = createContext(false);
 
 interface AppButtonProps {
   label: string;
@@ -34,6 +36,7 @@ export function AppButton({
 }: AppButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isInRow = useContext(IsInRowContext);
   const appearance = isDisabled ? 'disabled' : variant;
   const labelColor = LABEL_COLORS[appearance];
   return (
@@ -43,7 +46,7 @@ export function AppButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, styles[appearance]]}
+      style={[styles.button, isInRow && styles.rowButton, styles[appearance]]}
     >
       <View style={styles.content}>
         {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
@@ -58,19 +61,18 @@ export function AppButton({
 /** Lays buttons out side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      <IsInRowContext value>{children}</IsInRowContext>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: {
-    flexGrow: 1,
-    minWidth: '40%',
-    maxWidth: '100%',
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: 'transparent',
-  },
+  // In a column, Yoga would let `flexGrow` stretch the button and its parent to the whole screen.
+  rowButton: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  button: { borderRadius: radius.control, borderWidth: 1, borderColor: 'transparent' },
   content: {
     minHeight: sizes.button - 2,
     flexDirection: 'row',

@@ -78,6 +78,12 @@ export function OptionPicker<Value>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a view that is fully transparent.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
   wheelItem: { color: colors.ink },
 }));

@@ -16,5 +16,10 @@ export function Pill({ label, tone }: { label: string; tone: Tone }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radius.pill, paddingHorizontal: 10, paddingVertical: spacing.xs },
+  pill: {
+    maxWidth: '100%',
+    borderRadius: radius.pill,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+  },
 });

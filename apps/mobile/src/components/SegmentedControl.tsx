@@ -56,11 +56,10 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     flexGrow: 1,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
-    minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
   segment: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radius.tile,

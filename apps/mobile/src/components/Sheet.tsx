@@ -1,6 +1,6 @@
 import { radius, sizes, spacing } from '@pare/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,7 +34,6 @@ export function Sheet({
   return (
     <Modal
       aria-label={title}
-      avoidKeyboard
       isVisible={isVisible}
       customBackdrop={
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
@@ -48,24 +47,27 @@ export function Sheet({
       backdropOpacity={0.55}
       style={styles.modal}
     >
-      <View
-        onAccessibilityEscape={onClose}
-        style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+      {/* The library's `avoidKeyboard` skips Android, whose edge-to-edge window is not resized. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
-        <View style={styles.footer}>
-          <ButtonRow>{footer}</ButtonRow>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>
+            <ButtonRow>{footer}</ButtonRow>
+          </View>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -77,7 +79,8 @@ export function SheetRows({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: {
     alignSelf: 'center',

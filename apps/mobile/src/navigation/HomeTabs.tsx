@@ -7,6 +7,7 @@ import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { QueueScreen } from '../screens/queue/QueueScreen';
 import { RestoreNotice } from '../screens/review/RestoreNotice';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
+import { clearSelection, useSelectionStore } from '../stores/selection-store';
 import type { ScreenProps } from './routes';
 import { TabBar } from './TabBar';
 
@@ -16,12 +17,17 @@ export function HomeTabs({ navigation, route }: ScreenProps<'Home'>): ReactEleme
 
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android' || isLibraryActive) {
+      if (Platform.OS !== 'android') {
         return undefined;
       }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        navigation.setParams({ tab: 'library' });
-        return true;
+        if (!isLibraryActive) {
+          navigation.setParams({ tab: 'library' });
+          return true;
+        }
+        const hasSelection = useSelectionStore.getState().assetIds.size > 0;
+        clearSelection();
+        return hasSelection;
       });
       return () => subscription.remove();
     }, [isLibraryActive, navigation]),
@@ -31,6 +37,8 @@ export function HomeTabs({ navigation, route }: ScreenProps<'Home'>): ReactEleme
     <Screen>
       {/* The library stays mounted, which keeps its filters and scroll position. */}
       <View
+        // Flattened while visible, it would detach the grid from its window at each tab change.
+        collapsable={false}
         aria-hidden={!isLibraryActive}
         style={isLibraryActive ? pageStyles.fill : styles.hidden}
       >

@@ -1,3 +1,4 @@
+import { spacing } from '@pare/design-tokens';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
@@ -45,6 +46,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // The default of 50 pt would take the drag of a slider that is at its minimum.
+          gestureResponseDistance: spacing.xl,
           cardStyle: pageStyles.fill,
           animation: isMotionReduced ? 'none' : undefined,
         }}

@@ -12,7 +12,7 @@ import { usePlayback } from './playback/use-playback';
 import { VIEW_MODES, type ViewMode } from './sides';
 import { Stage } from './stage/Stage';
 import { StageFailure, StageLoading } from './stage/StageStatus';
-import type { Size } from './stage/zoom-geometry';
+import type { Size } from '../../components/zoom/zoom-geometry';
 import { SummaryCard } from './SummaryCard';
 
 interface ComparisonProps {

@@ -12,6 +12,8 @@ import type { ComparedItem } from './compared-item';
 
 /** Rounding must not claim that a copy is 100% smaller. */
 const MAX_SAVED_FRACTION = 0.99;
+/** The score is an estimate that saturates, and 100 would claim an identical picture. */
+const MAX_SCORE = 99;
 
 function SummaryLine({
   icon,
@@ -86,7 +88,7 @@ export function SummaryCard({ item }: { item: ComparedItem }): ReactElement {
         <SummaryLine
           icon="gauge"
           tone={quality.isLowQuality ? 'caution' : 'muted'}
-          text={t('summary.quality', { score: Math.floor(quality.meanScore) })}
+          text={t('summary.quality', { score: Math.min(Math.floor(quality.meanScore), MAX_SCORE) })}
         />
       )}
       {item.readBack === 'verified' && (

@@ -1,17 +1,16 @@
-import { MEDIA_KINDS, type Preset } from '@pare/contracts';
+import { MEDIA_KINDS } from '@pare/contracts';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { RowCard } from '../../components/Card';
+import { FormLayout } from '../../components/FormLayout';
 import { HeaderCard } from '../../components/HeaderCard';
-import { pageStyles, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useBusyAction } from '../../hooks/use-busy-action';
 import type { ScreenProps } from '../../navigation/routes';
-import { getEngine, useEngineState } from '../../stores/engine-store';
-import { applyPresetChange } from '../../stores/preset-editing';
+import { getEngine } from '../../stores/engine-store';
 import { getPresetName } from '../../utils/get-preset-name';
 import { addToQueue } from './add-to-queue';
 import { EstimateFooter } from './EstimateFooter';
@@ -20,14 +19,9 @@ import { PhotoSection } from './PhotoSection';
 import { SavePresetButton } from './SavePresetButton';
 import type { SectionProps } from './section-props';
 import { TargetSection } from './TargetSection';
+import { usePresetDraft } from './use-preset-draft';
 import { useSelectionEstimate } from './use-selection-estimate';
 import { VideoSection } from './VideoSection';
-
-function getInitialPreset(replacedJobId: string | undefined): Preset {
-  const { queues, settings } = getEngine();
-  const job = replacedJobId === undefined ? undefined : queues.getJob(replacedJobId);
-  return (job && queues.getQueue(job.queueId)?.presetSnapshot) ?? settings.getDefaultPreset();
-}
 
 export function CompressSettingsScreen({
   navigation,
@@ -35,8 +29,8 @@ export function CompressSettingsScreen({
 }: ScreenProps<'CompressSettings'>): ReactElement {
   const { t } = useTranslation(['compressSettings', 'common']);
   const { assetIds: selectedIds, replacedJobId } = route.params;
-  const presets = useEngineState((engine) => engine.settings.getPresets());
-  const [preset, setPreset] = useState(() => getInitialPreset(replacedJobId));
+  const { preset, presetOptions, selectPreset, editPreset, adoptSavedPreset } =
+    usePresetDraft(replacedJobId);
   const [compressAgain, setCompressAgain] = useState(replacedJobId !== undefined);
   const [isTargetValid, setIsTargetValid] = useState(true);
   const [isAdding, runAdd] = useBusyAction();
@@ -52,11 +46,7 @@ export function CompressSettingsScreen({
   const kindSummary = MEDIA_KINDS.filter((kind) => estimate.countByKind[kind] > 0)
     .map((kind) => t(`common:kindCounts.${kind}`, { count: estimate.countByKind[kind] }))
     .join(t('common:listSeparator'));
-  const sectionProps: SectionProps = {
-    preset,
-    estimate,
-    onChange: (change) => setPreset((current) => applyPresetChange(current, change)),
-  };
+  const sectionProps: SectionProps = { preset, estimate, onChange: editPreset };
 
   async function submitSettings(): Promise<void> {
     const queueId = await addToQueue({ assetIds, preset, compressAgain }, replacedJobId);
@@ -67,49 +57,49 @@ export function CompressSettingsScreen({
 
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" style={pageStyles.fill}>
-        <HeaderCard
-          title={t('title', { count: assetIds.length })}
-          subtitle={kindSummary || undefined}
+      <FormLayout
+        header={
+          <HeaderCard
+            title={t('title', { count: assetIds.length })}
+            subtitle={kindSummary || undefined}
+          />
+        }
+        footer={
+          <EstimateFooter estimate={estimate}>
+            <AppButton
+              label={t('addToQueue')}
+              isDisabled={!isTargetValid || assetIds.length === 0}
+              isBusy={isAdding}
+              onPress={() => runAdd(submitSettings())}
+            />
+          </EstimateFooter>
+        }
+      >
+        {compressedCount > 0 && (
+          <RowCard>
+            <SwitchRow
+              icon="repeat"
+              title={t('common:actions.compressAgain')}
+              subtitle={t('alreadyCompressed', { count: compressedCount })}
+              value={compressAgain}
+              onChange={setCompressAgain}
+            />
+          </RowCard>
+        )}
+        <SegmentedControl
+          label={t('preset')}
+          options={presetOptions.map((value) => ({ value, label: getPresetName(value) }))}
+          value={presetOptions.find(({ id }) => id === preset.id) ?? preset}
+          onChange={selectPreset}
         />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={pageStyles.scrollContent}
-        >
-          {compressedCount > 0 && (
-            <RowCard>
-              <SwitchRow
-                icon="repeat"
-                title={t('common:actions.compressAgain')}
-                subtitle={t('alreadyCompressed', { count: compressedCount })}
-                value={compressAgain}
-                onChange={setCompressAgain}
-              />
-            </RowCard>
-          )}
-          <SegmentedControl
-            label={t('preset')}
-            options={presets.map((value) => ({ value, label: getPresetName(value) }))}
-            value={presets.find(({ id }) => id === preset.id) ?? preset}
-            onChange={setPreset}
-          />
-          {(video + photo + live > 0 || (png > 0 && !preset.pngLossless)) && (
-            <TargetSection {...sectionProps} onValidityChange={setIsTargetValid} />
-          )}
-          <EstimateNotices {...sectionProps} />
-          {video > 0 && <VideoSection {...sectionProps} />}
-          {photo + live + png > 0 && <PhotoSection {...sectionProps} />}
-          {isTargetValid && <SavePresetButton preset={preset} onSaved={setPreset} />}
-        </ScrollView>
-        <EstimateFooter estimate={estimate}>
-          <AppButton
-            label={t('addToQueue')}
-            isDisabled={!isTargetValid || assetIds.length === 0}
-            isBusy={isAdding}
-            onPress={() => runAdd(submitSettings())}
-          />
-        </EstimateFooter>
-      </KeyboardAvoidingView>
+        {(video + photo + live > 0 || (png > 0 && !preset.pngLossless)) && (
+          <TargetSection {...sectionProps} onValidityChange={setIsTargetValid} />
+        )}
+        <EstimateNotices {...sectionProps} />
+        {video > 0 && <VideoSection {...sectionProps} />}
+        {photo + live + png > 0 && <PhotoSection {...sectionProps} />}
+        {isTargetValid && <SavePresetButton preset={preset} onSaved={adoptSavedPreset} />}
+      </FormLayout>
     </Screen>
   );
 }

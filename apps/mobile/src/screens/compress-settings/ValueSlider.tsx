@@ -1,9 +1,9 @@
-import { sizes, spacing } from '@pare/design-tokens';
-import Slider from '@react-native-community/slider';
+import { spacing } from '@pare/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppSlider } from '../../components/AppSlider';
 import { AppText } from '../../components/AppText';
-import { useTheme } from '../../theme/theme';
+import { pageStyles } from '../../components/Screen';
 
 interface ValueSliderProps {
   label: string;
@@ -22,31 +22,19 @@ export function ValueSlider({
   valueText,
   onChange,
 }: ValueSliderProps): ReactElement {
-  const { colors } = useTheme();
-
-  function handleValueChange(rawValue: number): void {
-    // The native sliders report single-precision floats, such as 0.699999988.
-    const roundedValue = Number(rawValue.toFixed(2));
-    if (roundedValue !== value) {
-      onChange(roundedValue);
-    }
-  }
+  const toIndex = (position: number): number => Math.round((position - range.min) / step);
+  // Rounded, because 0.1 + 12 * 0.05 is 0.7000000000000001.
+  const toValue = (index: number): number => Number((range.min + index * step).toFixed(2));
 
   return (
     <View style={styles.row}>
-      <Slider
-        accessibilityLabel={label}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={step}
-        value={value}
-        onValueChange={handleValueChange}
-        minimumTrackTintColor={colors.action}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.action}
-        style={styles.slider}
+      <AppSlider
+        label={label}
+        index={toIndex(value)}
+        lastIndex={toIndex(range.max)}
+        valueText={valueText}
+        onChange={(index) => onChange(toValue(index))}
+        style={pageStyles.fill}
       />
       <AppText aria-hidden variant="title" style={styles.value}>
         {valueText}
@@ -57,6 +45,5 @@ export function ValueSlider({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  slider: { flex: 1, height: sizes.touchTarget },
   value: { minWidth: 48, flexShrink: 0, textAlign: 'right' },
 });

@@ -1,12 +1,11 @@
-import { sizes, spacing } from '@pare/design-tokens';
-import Slider from '@react-native-community/slider';
+import { spacing } from '@pare/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppSlider } from '../../components/AppSlider';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { useTheme } from '../../theme/theme';
 import { formatBytes } from '../../utils/format';
 
 interface AmountCardProps {
@@ -23,7 +22,6 @@ export function AmountCard({
   children,
 }: AmountCardProps): ReactElement {
   const { t } = useTranslation('freeSpace');
-  const { colors } = useTheme();
   const lastIndex = amounts.length - 1;
   const amountText = formatBytes(amounts[selectedIndex]);
   return (
@@ -55,17 +53,12 @@ export function AmountCard({
         />
       </View>
       {lastIndex > 0 && (
-        <Slider
-          accessibilityLabel={t('amount.title')}
-          aria-valuenow={selectedIndex}
-          aria-valuetext={amountText}
-          maximumValue={lastIndex}
-          step={1}
-          value={selectedIndex}
-          onValueChange={(index) => onChange(amounts[Math.round(index)])}
-          minimumTrackTintColor={colors.action}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.action}
+        <AppSlider
+          label={t('amount.title')}
+          index={selectedIndex}
+          lastIndex={lastIndex}
+          valueText={amountText}
+          onChange={(index) => onChange(amounts[index])}
           style={styles.slider}
         />
       )}
@@ -79,5 +72,5 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   amount: { flex: 1, alignItems: 'center' },
   text: { textAlign: 'center' },
-  slider: { height: sizes.touchTarget, marginVertical: -spacing.xs },
+  slider: { marginVertical: -spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { LibraryItem } from '@pare/contracts';
 import { spacing } from '@pare/design-tokens';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
@@ -14,7 +14,7 @@ import { formatDate, formatFileName } from '../../utils/format';
 import { useItemState } from './use-item-state';
 import { ViewerDetails } from './ViewerDetails';
 import { ViewerPager } from './ViewerPager';
-import { ZoomablePhoto } from './ZoomablePhoto';
+import { ViewerStage } from './ViewerStage';
 
 function isLocalPhoto({ asset, details }: LibraryItem): boolean {
   return asset.kind !== 'video' && asset.width * asset.height > 0 && !details?.isCloudOnly;
@@ -27,6 +27,7 @@ export function AssetViewerScreen({ navigation, route }: ScreenProps<'AssetViewe
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const [isExpanded, setIsExpanded] = useState(false);
+  const expandStage = useCallback(() => setIsExpanded(true), []);
   const assetId = assetIds[pageIndex];
   const state = useItemState(assetId);
   const isSelected = useIsSelected(assetId);
@@ -48,7 +49,7 @@ export function AssetViewerScreen({ navigation, route }: ScreenProps<'AssetViewe
             <IconButton
               icon={canZoom ? 'magnify-plus-outline' : 'fullscreen'}
               label={t(canZoom ? 'viewer.zoom' : 'viewer.hideControls')}
-              onPress={() => setIsExpanded(true)}
+              onPress={expandStage}
             />
           }
           title={
@@ -59,16 +60,27 @@ export function AssetViewerScreen({ navigation, route }: ScreenProps<'AssetViewe
           subtitle={state ? formatDate(state.item.asset.displayDateMs, 'dateTime') : undefined}
         />
       )}
-      <View onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)} style={styles.stage}>
-        {isZoomed && <ZoomablePhoto asset={state.item.asset} stageSize={pageSize} />}
-        {!isZoomed && pageSize.width > 0 && (
-          <ViewerPager
-            ref={pagerRef}
-            assetIds={assetIds}
-            pageIndex={pageIndex}
-            pageSize={pageSize}
-            onPageChange={setPageIndex}
-          />
+      <View
+        testID="viewer-stage"
+        onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}
+        style={styles.stage}
+      >
+        {pageSize.width > 0 && (
+          <ViewerStage
+            size={pageSize}
+            photo={canZoom ? state.item.asset : null}
+            isZoomed={isZoomed}
+            onZoomStart={expandStage}
+          >
+            <ViewerPager
+              ref={pagerRef}
+              assetIds={assetIds}
+              pageIndex={pageIndex}
+              pageSize={pageSize}
+              isDisabled={isZoomed}
+              onPageChange={setPageIndex}
+            />
+          </ViewerStage>
         )}
         {isExpanded && (
           <View style={styles.collapseButton}>

@@ -9,6 +9,7 @@ import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
 import { pageStyles } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
+import { useRetryOnReturn } from '../../hooks/use-retry-on-return';
 import { useEngineState } from '../../stores/engine-store';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { formatPercent } from '../../utils/format';
@@ -36,6 +37,7 @@ function FullMedia({ asset, isRequested, onRetry }: FullMediaProps): ReactElemen
   });
   const { uri, downloadProgress } = media;
   const error = hasPlayerFailed ? 'decode-failed' : media.error;
+  useRetryOnReturn(error !== null, onRetry);
 
   if (error) {
     return (
@@ -81,23 +83,22 @@ function FullMedia({ asset, isRequested, onRetry }: FullMediaProps): ReactElemen
 function ActiveMedia({ asset, isCloudOnly }: { asset: Asset; isCloudOnly: boolean }): ReactElement {
   const { t } = useTranslation('library');
   const styles = useStyles();
-  const [requestCount, setRequestCount] = useState(0);
-  const isRequested = requestCount > 0;
-  const requestMedia = (): void => setRequestCount(requestCount + 1);
+  const [isRequested, setIsRequested] = useState(false);
+  const [retryCount, setRetryCount] = useState(0);
   return (
     <>
       {(isRequested || !isCloudOnly) && (
         <FullMedia
-          key={requestCount}
+          key={`${isRequested}:${retryCount}`}
           asset={asset}
           isRequested={isRequested}
-          onRetry={requestMedia}
+          onRetry={() => setRetryCount(retryCount + 1)}
         />
       )}
       {!isRequested && (isCloudOnly || asset.kind === 'video') && (
         <Touchable
           aria-label={t(isCloudOnly ? 'viewer.download' : 'viewer.play')}
-          onPress={requestMedia}
+          onPress={() => setIsRequested(true)}
           style={styles.circle}
         >
           <Icon name={isCloudOnly ? 'cloud-download-outline' : 'play'} size={36} color="onFill" />

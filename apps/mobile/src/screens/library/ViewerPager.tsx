@@ -8,6 +8,7 @@ interface ViewerPagerProps {
   assetIds: readonly string[];
   pageIndex: number;
   pageSize: PixelSize;
+  isDisabled: boolean;
   onPageChange: (pageIndex: number) => void;
 }
 
@@ -16,6 +17,7 @@ export function ViewerPager({
   assetIds,
   pageIndex,
   pageSize: { width, height },
+  isDisabled,
   onPageChange,
 }: ViewerPagerProps): ReactElement {
   return (
@@ -25,7 +27,8 @@ export function ViewerPager({
       ref={ref}
       horizontal
       pagingEnabled
-      tabIndex={0}
+      scrollEnabled={!isDisabled}
+      tabIndex={isDisabled ? -1 : 0}
       data={assetIds}
       extraData={pageIndex}
       keyExtractor={(assetId) => assetId}

@@ -1,12 +1,14 @@
 import type { Queue } from '@pare/contracts';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getRuntime, useEngineState } from '../../stores/engine-store';
 import { runAction } from '../../stores/toast-store';
+import { describeEstimatedTotal } from './describe-job';
 
 const START_MODES = ['compareFirst', 'autoSave'] as const;
 
@@ -16,6 +18,8 @@ export function DraftCard({ queue }: { queue: Queue }): ReactElement {
   const jobCount = useEngineState(
     (engine) => engine.queues.getQueueSummary(queue.id)?.remainingCount ?? 0,
   );
+  const jobs = useEngineState((engine) => engine.queues.getQueueJobs(queue.id));
+  const estimatedTotal = useMemo(() => describeEstimatedTotal(jobs), [jobs]);
 
   async function startQueue(): Promise<void> {
     const { engine, services } = getRuntime();
@@ -25,9 +29,12 @@ export function DraftCard({ queue }: { queue: Queue }): ReactElement {
 
   return (
     <Card>
-      <AppText role="heading" variant="title">
-        {t('draft.title', { count: jobCount })}
-      </AppText>
+      <View>
+        <AppText role="heading" variant="title">
+          {t('draft.title', { count: jobCount })}
+        </AppText>
+        {estimatedTotal !== null && <AppText color="muted">{estimatedTotal}</AppText>}
+      </View>
       <SegmentedControl
         label={t('draft.modeLabel')}
         options={START_MODES.map((value) => ({ value, label: t(`draft.${value}.title`) }))}

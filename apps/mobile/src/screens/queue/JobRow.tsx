@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: spacing.xxs },
+  // With `flexShrink`, Yoga would ignore the basis of this only flexible child and never wrap.
+  texts: { flexGrow: 1, maxWidth: '100%', flexBasis: 88, gap: spacing.xxs },
   progress: { paddingTop: spacing.xs },
 });

@@ -22,6 +22,21 @@ export function describeJobSizes({
   return from;
 }
 
+/** The total over the queued jobs that have an estimate, or `null` if none has. */
+export function describeEstimatedTotal(jobs: readonly Job[]): string | null {
+  let sourceBytes = 0;
+  let outputBytes = 0;
+  for (const job of jobs) {
+    if (job.state === 'queued' && job.estimatedOutputBytes !== null) {
+      sourceBytes += job.sourceBytes;
+      outputBytes += job.estimatedOutputBytes;
+    }
+  }
+  return sourceBytes === 0
+    ? null
+    : t('sizeEstimate', { from: formatBytes(sourceBytes), to: formatBytes(outputBytes) });
+}
+
 function describeCaution({ state, report }: Job): string | null {
   if (report === null || state === 'discarded') {
     return null;

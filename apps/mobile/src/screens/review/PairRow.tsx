@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   thumbnails: { flexDirection: 'row', gap: spacing.xxs },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: spacing.xxs },
+  // With `flexShrink`, Yoga would ignore the basis of this only flexible child and never wrap.
+  texts: { flexGrow: 1, maxWidth: '100%', flexBasis: 120, gap: spacing.xxs },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -152,6 +152,20 @@ describe('what Compare shows', () => {
     await waitFor(() => expect(listPlayerProps()).toHaveLength(2));
   });
 
+  it('shows the pictures again after a decode that the background interrupted', async () => {
+    const { system } = await openQueue([BEACH]);
+    system.interceptOnce('decoder.renderStill', () => {
+      system.device.setForeground(false);
+      return Promise.reject(new PareError('interrupted', 'Injected failure'));
+    });
+    await openCompare('Beach');
+    await screen.findByText('The original cannot be shown');
+
+    await act(async () => system.device.setForeground(true));
+
+    await waitFor(() => expect(listPlayerProps()).toHaveLength(2));
+  });
+
   it('plays the sound of the side that is shown alone', async () => {
     await openQueue([BEACH]);
     await openCompare('Beach');
@@ -213,5 +227,15 @@ describe('what Compare shows', () => {
     await pressButton('Share copy');
 
     await waitFor(() => expect(system.device.sharedUris).toEqual([copyUri]));
+  });
+
+  it('shares an unsaved copy under the name of its original', async () => {
+    const { system } = await openQueue([GARDEN]);
+    await openCompare('Garden');
+
+    await pressButton('Actions for Garden');
+    await pressButton('Share copy');
+
+    await waitFor(() => expect(system.device.sharedFileNames).toEqual(['Garden_pare.heic']));
   });
 });

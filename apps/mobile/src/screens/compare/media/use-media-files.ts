@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useRetryOnReturn } from '../../../hooks/use-retry-on-return';
 import { getEngine } from '../../../stores/engine-store';
 import type { ComparedItem, FileLocation } from '../compared-item';
 import { loadPair, type Pair, type Side, SideError } from '../sides';
@@ -25,6 +26,8 @@ export function useMediaFiles({ originalAssetId, copyLocation }: ComparedItem): 
   const [failure, setFailure] = useState<SideError | null>(null);
   const { type: copyType, id: copyId } = copyLocation;
   const hasFailed = failure !== null;
+  const retryOpen = (): void => setFailure(null);
+  useRetryOnReturn(hasFailed, retryOpen);
 
   const reportError = useCallback((error: unknown) => {
     const sideError = error instanceof SideError ? error : new SideError('copy', error);
@@ -50,5 +53,5 @@ export function useMediaFiles({ originalAssetId, copyLocation }: ComparedItem): 
   );
 
   const uris = useResource(openFiles, reportError);
-  return { uris, download, failure, reportError, retryOpen: () => setFailure(null) };
+  return { uris, download, failure, reportError, retryOpen };
 }

@@ -11,7 +11,7 @@ import {
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '../../../theme/theme';
-import { getSliderProps } from '../slider-props';
+import { getSliderProps } from '../../../components/slider-props';
 import { getCenteredStartSec, getClipWindow } from './clip-range';
 import { THUMBNAIL_COUNT } from './clip-session';
 import type { Playback } from './use-playback';

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Video, { ViewType } from 'react-native-video';
 import { type Side, SideError } from '../sides';
-import type { Placement } from '../stage/zoom-geometry';
+import type { Placement } from '../../../components/zoom/zoom-geometry';
 import type { ClipSession } from './clip-session';
 
 /** Bounds how far a player runs past the end of the clip before it loops. */

@@ -1,5 +1,5 @@
 import { COMPARE_CLIP_DURATION_SEC, type QualitySample, type TimeRange } from '@pare/contracts';
-import { clamp } from '../clamp';
+import { clamp } from '../../../utils/clamp';
 
 const MIN_WINDOW_WIDTH = 20;
 

@@ -1,5 +1,5 @@
 import type { TimeRange } from '@pare/contracts';
-import { clamp } from '../clamp';
+import { clamp } from '../../../utils/clamp';
 import { loadPair, type Pair } from '../sides';
 import type { ClipPlayer } from './clip-player';
 import { getEndSec } from './clip-range';

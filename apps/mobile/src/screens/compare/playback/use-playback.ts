@@ -2,7 +2,8 @@ import type { TimeRange } from '@pare/contracts';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { getEngine, getRuntime } from '../../../stores/engine-store';
+import { useIsForeground } from '../../../hooks/use-is-foreground';
+import { getEngine } from '../../../stores/engine-store';
 import { runAction } from '../../../stores/toast-store';
 import type { ComparedItem } from '../compared-item';
 import { useResource } from '../media/use-resource';
@@ -30,16 +31,6 @@ interface PlaybackOptions {
   uris: Pair<string> | null;
   isSuspended: boolean;
   onError: (error: unknown) => void;
-}
-
-function useIsOnScreen(): boolean {
-  const isFocused = useIsFocused();
-  const [isForeground, setIsForeground] = useState(true);
-  useEffect(
-    () => getRuntime().services.device.subscribe((status) => setIsForeground(status.isForeground)),
-    [],
-  );
-  return isFocused && isForeground;
 }
 
 /** A saved pair whose job was cleared has no remembered clip, and opens on its weakest moment. */
@@ -98,7 +89,9 @@ export function usePlayback({
   );
   useResource(loadThumbnails, onError);
 
-  const isActive = useIsOnScreen() && !isSuspended;
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isActive = isFocused && isForeground && !isSuspended;
   useEffect(() => {
     if (!isActive) {
       session?.sync.suspend();

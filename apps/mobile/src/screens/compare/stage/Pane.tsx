@@ -7,7 +7,7 @@ import Svg, { Defs, G, Pattern, Rect } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import type { Side } from '../sides';
-import type { Size } from './zoom-geometry';
+import type { Size } from '../../../components/zoom/zoom-geometry';
 
 const SQUARE_SIZE = 10;
 

@@ -18,8 +18,8 @@ import {
   getPlacement,
   getZoomTransform,
   type Size,
-} from './zoom-geometry';
-import { ZoomControls } from './ZoomControls';
+} from '../../../components/zoom/zoom-geometry';
+import { ZoomControls } from '../../../components/zoom/ZoomControls';
 
 interface StageProps {
   size: Size;

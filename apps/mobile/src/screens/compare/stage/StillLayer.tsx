@@ -3,7 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 import { type Side, SideError } from '../sides';
 import type { StillPair, StillPairState } from './still-pair-store';
 import type { StillSource } from './use-still-pair';
-import { getPlacement } from './zoom-geometry';
+import { getPlacement } from '../../../components/zoom/zoom-geometry';
 
 interface StillLayerProps {
   side: Side;

@@ -6,7 +6,7 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 import type { ViewMode } from '../sides';
-import type { PaneLayout } from './zoom-geometry';
+import type { PaneLayout } from '../../../components/zoom/zoom-geometry';
 
 interface WipeClipProps {
   mode: ViewMode;

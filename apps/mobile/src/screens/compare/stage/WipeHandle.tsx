@@ -6,8 +6,8 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { Icon } from '../../../components/Icon';
 import { createThemedStyles } from '../../../theme/theme';
 import { formatPercent } from '../../../utils/format';
-import { getSliderProps } from '../slider-props';
-import { useWorkletValue } from './use-worklet-value';
+import { getSliderProps } from '../../../components/slider-props';
+import { useWorkletValue } from '../../../hooks/use-worklet-value';
 
 const STEP_COUNT = 10;
 

@@ -4,7 +4,11 @@ import { useStore } from 'zustand';
 import { renderStill } from '../media/resources';
 import { mapSides, type Pair } from '../sides';
 import { createStillPairStore, type StillPairState } from './still-pair-store';
-import { getVisibleRegion, type PaneLayout, type Zoom } from './zoom-geometry';
+import {
+  getVisibleRegion,
+  type PaneLayout,
+  type Zoom,
+} from '../../../components/zoom/zoom-geometry';
 
 export interface StillSource {
   uris: Pair<string>;

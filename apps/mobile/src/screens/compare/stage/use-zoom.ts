@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { FIT_ZOOM, type Zoom } from './zoom-geometry';
+import { FIT_ZOOM, type Zoom } from '../../../components/zoom/zoom-geometry';
 
 const SETTLE_DELAY_MS = 150;
 

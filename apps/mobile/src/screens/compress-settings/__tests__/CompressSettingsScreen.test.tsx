@@ -87,6 +87,35 @@ describe('CompressSettingsScreen', () => {
     expect(screen.getByText('Compress again')).toBeOnTheScreen();
   });
 
+  it('shows the estimates in the queue before it starts', async () => {
+    await openSettings([{}, {}, { kind: 'photo', isRaw: true }]);
+
+    await pressButton('Add to queue');
+
+    expect(await screen.findAllByText('100 MB → about 40 MB')).toHaveLength(2);
+    expect(screen.getByText('200 MB → about 80 MB')).toBeOnTheScreen();
+  });
+
+  it('shows edited settings as Custom, and keeps them after a look at a preset', async () => {
+    await openSettings([{}]);
+    await typeMegabytes('12');
+    expect(screen.getByRole('radio', { name: 'Custom' })).toBeChecked();
+
+    await pressControl('radio', 'Small');
+    await pressControl('radio', 'Custom');
+
+    expect(screen.getByLabelText('MB per item')).toHaveDisplayValue('12');
+  });
+
+  it('lets a screen reader step a slider and hear its real value', async () => {
+    await openSettings([{ kind: 'photo' }]);
+    const slider = await screen.findByRole('slider', { name: 'Quality' });
+
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(slider).toHaveAccessibilityValue({ text: '0.75' });
+  });
+
   it('stores edited settings as a named preset', async () => {
     const engine = await openSettings([{}]);
     await pressControl('radio', 'Auto');

@@ -1,5 +1,5 @@
 import type { PixelRect, PixelSize } from '@pare/contracts';
-import { clamp } from '../clamp';
+import { clamp } from '../../utils/clamp';
 
 const MAX_SCALE = 8;
 const SPLIT_GAP = 2;

@@ -9,7 +9,7 @@ import {
   getZoomTransform,
   panZoom,
   scaleZoom,
-} from '../stage/zoom-geometry';
+} from '../zoom-geometry';
 
 const STAGE = { width: 400, height: 400 };
 const PHOTO = { width: 4000, height: 3000 };

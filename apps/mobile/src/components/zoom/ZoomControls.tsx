@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { createThemedStyles, useTheme } from '../../../theme/theme';
-import { useWorkletValue } from './use-worklet-value';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { createThemedStyles, useTheme } from '../../theme/theme';
+import { useWorkletValue } from '../../hooks/use-worklet-value';
 import { clampZoom, getSteppedScale, type PaneLayout, type Zoom } from './zoom-geometry';
 
 /** The pill is drawn smaller than its touch targets, to cover less of the picture. */
@@ -47,7 +47,7 @@ interface ZoomControlsProps {
 }
 
 export function ZoomControls({ zoom, layout, isLoadingDetail }: ZoomControlsProps): ReactElement {
-  const { t } = useTranslation('compare');
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const scale = useWorkletValue(() => {
@@ -63,7 +63,7 @@ export function ZoomControls({ zoom, layout, isLoadingDetail }: ZoomControlsProp
     <>
       {isLoadingDetail && (
         <View style={styles.spinner}>
-          <ActivityIndicator aria-label={t('stage.loadingDetail')} color={colors.onFill} />
+          <ActivityIndicator aria-label={t('zoom.loadingDetail')} color={colors.onFill} />
         </View>
       )}
       <View style={styles.controls}>

@@ -1,5 +1,5 @@
 import type { AccessibilityProps } from 'react-native';
-import { clamp } from './clamp';
+import { clamp } from '../utils/clamp';
 
 interface SliderOptions {
   label: string;
