@@ -1,5 +1,6 @@
-import type { ErrorCode, Job, JobState, Loss, MediaKind, SkipReason } from '@pare/contracts';
+import type { ErrorCode, JobState, Loss, MediaKind, SkipReason } from '@pare/contracts';
 import type { Sandbox } from '../services';
+import type { PlannedJob } from './plan-assets';
 
 /** One line of the command's output. */
 export interface BatchResult {
@@ -28,7 +29,7 @@ function describeError(code: ErrorCode, detail: string | null): string {
   return detail ? `${cause}: ${detail}` : cause;
 }
 
-export function describeJob(sandbox: Sandbox, source: string, job: Job): BatchResult {
+export function describeJob(sandbox: Sandbox, source: string, job: PlannedJob): BatchResult {
   return {
     source,
     mediaKind: job.mediaKind,
@@ -39,7 +40,7 @@ export function describeJob(sandbox: Sandbox, source: string, job: Job): BatchRe
     outputBytes: job.outputBytes,
     output: job.savedAssetId && sandbox.resolvePath(sandbox.getAssetUri(job.savedAssetId)),
     noSaving: job.report?.noSaving ?? false,
-    losses: job.report?.losses ?? [],
+    losses: job.report?.losses ?? job.plannedLosses ?? [],
   };
 }
 

@@ -4,10 +4,16 @@ import {
   PareError,
   type Engine,
   type Job,
+  type Loss,
   type Preset,
 } from '@pare/contracts';
-import { createMediaPipeline } from '@pare/core';
+import { createMediaPipeline, getLosses, getOpenedFacts } from '@pare/core';
 import type { Sandbox } from '../services';
+
+export interface PlannedJob extends Job {
+  /** What the copy of an eligible source would lack. */
+  plannedLosses?: Loss[];
+}
 
 /** The jobs of a new queue as they would be just before encoding. The queue is not started. */
 export async function planAssets(
@@ -15,10 +21,10 @@ export async function planAssets(
   { queues, capabilities }: Engine,
   assetIds: string[],
   preset: Preset,
-): Promise<Job[]> {
+): Promise<PlannedJob[]> {
   const pipeline = createMediaPipeline(sandbox.services, capabilities);
 
-  async function planJob(job: Job): Promise<Job> {
+  async function planJob(job: Job): Promise<PlannedJob> {
     try {
       const [lookup] = await sandbox.services.library.lookUpAssets([job.sourceAssetId]);
       if (lookup.presence !== 'present') {
@@ -26,9 +32,11 @@ export async function planAssets(
       }
       const source = { uri: sandbox.getAssetUri(lookup.id), snapshot: lookup.snapshot };
       const outcome = await pipeline.planWork(source, preset);
-      return outcome.status === 'skipped'
-        ? { ...job, state: 'skipped', skipReason: outcome.reason }
-        : job;
+      if (outcome.status === 'skipped') {
+        return { ...job, state: 'skipped', skipReason: outcome.reason };
+      }
+      const facts = getOpenedFacts(lookup.snapshot, outcome.work.plan.source, 'unknown');
+      return { ...job, plannedLosses: getLosses(facts, outcome.work.preset, capabilities) };
     } catch (error) {
       return {
         ...job,
@@ -40,7 +48,7 @@ export async function planAssets(
   }
 
   const { queueId } = await queues.createQueue({ assetIds, preset, compressAgain: true });
-  const plannedJobs: Job[] = [];
+  const plannedJobs: PlannedJob[] = [];
   for (const job of queueId === null ? [] : queues.getQueueJobs(queueId)) {
     plannedJobs.push(await planJob(job));
   }

@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createTemporaryDirectory,
   createTemporaryPath,
+  drawPicture,
   generatePhoto,
   generateVideo,
 } from '../../../test/support';
@@ -82,6 +83,17 @@ describe('runBatch', () => {
       { state: 'queued', output: null },
       { state: 'skipped', skipReason: 'already-smaller' },
       { state: 'failed', error: expect.stringMatching(/empty/i) },
+    ]);
+  });
+
+  it.each([[[]], [['--plan-only']]])("names a photo sphere's loss, given %j", async (options) => {
+    const xmp = '<rdf:Description GPano:ProjectionType="equirectangular"/>';
+    const sourcePath = await generatePhoto(
+      createTemporaryPath('sphere.jpg'),
+      drawPicture().withXmp(xmp),
+    );
+    expect(await runInProcess([...options, sourcePath])).toMatchObject([
+      { losses: ['spherical-view'] },
     ]);
   });
 
