@@ -20,8 +20,7 @@ async function createHarness(phone: FakePhone): Promise<Harness> {
     },
     async setDeviceStatus({ isOnline, isForeground }) {
       if (isOnline !== undefined) state.system.device.setOnline(isOnline);
-      if (isForeground !== undefined)
-        state.appStateChanges.emit(isForeground ? 'active' : 'background');
+      if (isForeground !== undefined) state.setForeground(isForeground);
     },
     setAccessAnswer: (access) => (gallery.accessAnswer = access),
     setDeletionAnswer: (answer) => (gallery.deletionAnswer = answer),

@@ -13,6 +13,7 @@ describe.each(PLATFORMS)('on %s', (os) => {
     ['access', ({ library }) => library.requestAccess()],
     ['deletion', ({ library, gallery }) => library.requestDeletion([gallery.addAsset()])],
     ['notification', ({ device }) => device.requestNotificationPermission()],
+    ['share', ({ device }) => device.shareFile('file:///app/work/run-1.mp4')],
   ])('the %s prompt is not the background', async (_name, showPrompt) => {
     const phone = createFakePhone(os);
     const statuses = recordEvents(phone.device);
@@ -20,11 +21,18 @@ describe.each(PLATFORMS)('on %s', (os) => {
     expect(statuses).toEqual([]);
   });
 
-  it('leaving the app after a prompt is the background', async () => {
-    const { library, device, state } = createFakePhone(os);
-    await library.requestAccess();
-    state.appStateChanges.emit('background');
+  it('leaving the app while a prompt is open is the background', async () => {
+    const { library, libraries, gallery, device, state } = createFakePhone(os);
+    libraries.media.library.trashAssets = () => state.showPrompt(() => new Promise(() => {}));
+    void library.requestDeletion([gallery.addAsset()]);
+    state.setForeground(false);
     expect((await device.getStatus()).isForeground).toBe(false);
+  });
+
+  it('a launch without a screen is the background', async () => {
+    const { libraries, state } = createFakePhone(os);
+    state.setForeground(false);
+    expect((await createServices(libraries).device.getStatus()).isForeground).toBe(false);
   });
 });
 

@@ -8,4 +8,9 @@ export interface AppEnvironment extends HybridObject<{ ios: 'swift'; android: 'k
    */
   prepareWorkDirectory(): Promise<string>;
   setKeepAwake(isEnabled: boolean): Promise<void>;
+  /**
+   * Replaces the previous listener, and calls it at once and after each change. It may repeat a
+   * value. The app stays in the foreground behind a system prompt or the share sheet.
+   */
+  observeForeground(onChange: (isForeground: boolean) => void): Promise<void>;
 }

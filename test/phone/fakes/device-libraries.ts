@@ -77,7 +77,6 @@ export function createFakeDeviceLibraries(state: PhoneState): DeviceLibraries {
     },
     createMMKV: createFakeMmkvFactory(),
     appState: {
-      currentState: 'active',
       addEventListener: (_type, listener) => ({
         remove: state.appStateChanges.subscribe(listener),
       }),
@@ -96,11 +95,12 @@ export function createFakeDeviceLibraries(state: PhoneState): DeviceLibraries {
     AuthorizationStatus: { AUTHORIZED },
     share: {
       /** The user always dismisses the sheet. */
-      async open({ url = '', failOnCancel = true }) {
-        device.sharedUris.push(url);
-        if (failOnCancel) throw new Error('User did not share');
-        return { success: false, message: '', dismissedAction: true };
-      },
+      open: ({ url = '', failOnCancel = true }) =>
+        state.showPrompt(async () => {
+          device.sharedUris.push(url);
+          if (failOnCancel) throw new Error('User did not share');
+          return { success: false, message: '', dismissedAction: true };
+        }),
     },
   };
 }

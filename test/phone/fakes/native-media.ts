@@ -64,6 +64,10 @@ export function createFakeNativeMedia(state: PhoneState): NativeMedia {
     environment: {
       prepareWorkDirectory: async () => WORK_DIRECTORY,
       setKeepAwake: state.system.services.device.setKeepAwake,
+      async observeForeground(onChange) {
+        state.foregroundChanges.subscribe(onChange);
+        onChange(state.isForeground);
+      },
     },
     createCancellationToken: createFakeToken,
   };

@@ -21,10 +21,17 @@ export class PhoneState {
   readonly recordOverrides = new Map<string, Partial<AssetRecord>>();
   readonly sharedAlbumTitles = new Set<string>();
   readonly appStateChanges = createEmitter<AppStateStatus>();
+  readonly foregroundChanges = createEmitter<boolean>();
   readonly isIos: boolean;
+  isForeground = true;
 
   constructor(readonly platform: PhonePlatform) {
     this.isIos = platform.os === 'ios';
+  }
+
+  setForeground(isForeground: boolean): void {
+    this.isForeground = isForeground;
+    this.foregroundChanges.emit(isForeground);
   }
 
   /** Android delivers a prompt's answer before it resumes the activity. */

@@ -9,7 +9,7 @@ const NOTIFICATION_PROMPT_KEY = 'notifications';
 const NOTIFICATION_ICON = 'ic_notification';
 
 export function createDevice(context: ServiceContext): Device {
-  const { deviceInfo, fileSystem, notifee, foreground, promptHistory } = context;
+  const { deviceInfo, fileSystem, notifee, promptHistory } = context;
 
   async function readFreeBytes(): Promise<number> {
     // `important` includes what iOS purges on demand. A failure reads as 0, on Android as -1.
@@ -28,7 +28,7 @@ export function createDevice(context: ServiceContext): Device {
 
     async requestNotificationPermission() {
       if (await promptHistory.get(NOTIFICATION_PROMPT_KEY)) return;
-      await foreground.showPrompt(() => notifee.requestPermission());
+      await notifee.requestPermission();
       await promptHistory.set(NOTIFICATION_PROMPT_KEY, true);
     },
     async showNotification({ title, body, channelName }) {

@@ -1,38 +1,25 @@
 import { createEmitter, type Subscribable } from '@pare/contracts';
 import type { NativeLibraries } from './native-libraries';
 
-/** Notifies after each change of the app's state, also one that leaves `isForeground` as it is. */
+/** Notifies when `isForeground` changes, and when the user returns from a system prompt. */
 export interface ForegroundMonitor extends Subscribable {
   isForeground(): boolean;
-  /** Wraps a call that shows a system prompt. */
-  showPrompt<Answer>(prompt: () => Promise<Answer>): Promise<Answer>;
 }
 
-export function createForegroundMonitor({
-  appState,
-  platform,
-}: NativeLibraries): ForegroundMonitor {
+export function createForegroundMonitor({ appState, media }: NativeLibraries): ForegroundMonitor {
   const changes = createEmitter();
-  let isForeground = appState.currentState !== 'background';
-  let openPromptCount = 0;
+  let isForeground = true;
 
-  appState.addEventListener('change', (state) => {
-    // Behind a prompt, iOS reports `inactive`. Android pauses the activity, which is `background`.
-    const isBehindPrompt = platform.os === 'android' && openPromptCount > 0;
-    isForeground = state !== 'background' || isBehindPrompt;
+  // On Android, `AppState` reports `background` behind a prompt or the share sheet too, and then
+  // reports nothing when the user leaves the app from there.
+  void media.environment.observeForeground((nextIsForeground) => {
+    if (nextIsForeground === isForeground) return;
+    isForeground = nextIsForeground;
     changes.emit();
   });
+  appState.addEventListener('change', (state) => {
+    if (state === 'active') changes.emit();
+  });
 
-  return {
-    subscribe: changes.subscribe,
-    isForeground: () => isForeground,
-    async showPrompt(prompt) {
-      openPromptCount++;
-      try {
-        return await prompt();
-      } finally {
-        openPromptCount--;
-      }
-    },
-  };
+  return { subscribe: changes.subscribe, isForeground: () => isForeground };
 }

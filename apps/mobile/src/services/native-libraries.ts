@@ -44,7 +44,7 @@ export interface NativeLibraries {
   createMMKV(
     configuration: Configuration,
   ): Pick<MMKV, 'getString' | 'set' | 'remove' | 'getAllKeys'>;
-  appState: Pick<typeof AppState, 'currentState' | 'addEventListener'>;
+  appState: Pick<typeof AppState, 'addEventListener'>;
   linking: Pick<typeof Linking, 'openSettings'>;
   netInfo: Pick<typeof NetInfo, 'configure' | 'refresh' | 'addEventListener'>;
   deviceInfo: Pick<typeof DeviceInfo, 'getVersion' | 'getFreeDiskStorage'>;

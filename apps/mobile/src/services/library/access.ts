@@ -68,7 +68,7 @@ export function createAccessMethods(
       return;
     }
     const permissions = listAndroidPermissions(platform.apiLevel);
-    await foreground.showPrompt(() => context.androidPermissions.requestMultiple(permissions));
+    await context.androidPermissions.requestMultiple(permissions);
     await promptHistory.set(LIBRARY_PROMPT_KEY, true);
   }
 

@@ -95,9 +95,7 @@ export function createMediaLibrary(context: ServiceContext): MediaLibrary {
     updateAttributes: (assetId, attributes) =>
       library.updateAsset(assetId, toAssetChanges(attributes)),
     async requestDeletion(assetIds) {
-      const isConfirmed = await context.foreground.showPrompt(() =>
-        library.trashAssets([...assetIds]),
-      );
+      const isConfirmed = await library.trashAssets([...assetIds]);
       return isConfirmed ? 'confirmed' : 'declined';
     },
   };

@@ -16,6 +16,7 @@ namespace margelo::nitro::paremedia {
     registerHybrids(this, [](Prototype& prototype) {
       prototype.registerHybridMethod("prepareWorkDirectory", &HybridAppEnvironmentSpec::prepareWorkDirectory);
       prototype.registerHybridMethod("setKeepAwake", &HybridAppEnvironmentSpec::setKeepAwake);
+      prototype.registerHybridMethod("observeForeground", &HybridAppEnvironmentSpec::observeForeground);
     });
   }
 

@@ -17,6 +17,7 @@
 
 #include <string>
 #include <NitroModules/Promise.hpp>
+#include <functional>
 
 namespace margelo::nitro::paremedia {
 
@@ -51,6 +52,7 @@ namespace margelo::nitro::paremedia {
       // Methods
       virtual std::shared_ptr<Promise<std::string>> prepareWorkDirectory() = 0;
       virtual std::shared_ptr<Promise<void>> setKeepAwake(bool isEnabled) = 0;
+      virtual std::shared_ptr<Promise<void>> observeForeground(const std::function<void(bool /* isForeground */)>& onChange) = 0;
 
     protected:
       // Hybrid Setup
