@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import { APP_DIRECTORY } from '../app-project/paths';
@@ -19,6 +19,7 @@ const RELEASE_PERMISSIONS = [
 ].map((name) => `android.permission.${name}`);
 
 const MANIFEST_NAMES = ['AndroidManifest.xml', 'AndroidManifestNew.xml'];
+const MEDIA3_BUILDER_PATTERN = /\b(ExoPlayer|Transformer)\.Builder\(/;
 
 interface PermissionElement {
   'android:name': string;
@@ -33,12 +34,15 @@ function readPermissions(moduleDirectory: string): PermissionElement[] {
     .flatMap((file) => manifestParser.parse(readText(file)).manifest['uses-permission'] ?? []);
 }
 
+function listModuleDirectories(config: AutolinkingConfig): string[] {
+  return Object.values(config.dependencies)
+    .flatMap(({ platforms }) => platforms.android?.sourceDir ?? [])
+    .concat(path.join(APP_DIRECTORY, 'android/app'));
+}
+
 /** Sees the manifests that are in source form, not those inside Maven artifacts. */
 function checkPermissions(config: AutolinkingConfig): void {
-  const elements = Object.values(config.dependencies)
-    .flatMap(({ platforms }) => platforms.android?.sourceDir ?? [])
-    .concat(path.join(APP_DIRECTORY, 'android/app'))
-    .flatMap(readPermissions);
+  const elements = listModuleDirectories(config).flatMap(readPermissions);
   const removedNames = elements
     .filter((element) => element['tools:node'] === 'remove')
     .map((element) => element['android:name']);
@@ -47,6 +51,24 @@ function checkPermissions(config: AutolinkingConfig): void {
     .filter((name) => !removedNames.includes(name));
   assert(removedNames.includes('android.permission.INTERNET'), 'INTERNET is not removed');
   assert.deepEqual([...new Set(keptNames)].sort(), RELEASE_PERMISSIONS);
+}
+
+function listJvmSourceFiles(moduleDirectory: string): string[] {
+  const sourceDirectory = path.join(moduleDirectory, 'src/main');
+  return readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
+    .filter((file) => /\.(java|kt)$/.test(file))
+    .map((file) => path.join(sourceDirectory, file));
+}
+
+/** By default Media3 reports each playback and export to the system, and Google may collect that. */
+function checkPlatformDiagnostics(config: AutolinkingConfig): void {
+  const builderFiles = listModuleDirectories(config)
+    .flatMap(listJvmSourceFiles)
+    .filter((file) => MEDIA3_BUILDER_PATTERN.test(readText(file)));
+  assert(builderFiles.length > 0, `No file matches ${MEDIA3_BUILDER_PATTERN}`);
+  assertNoProblems(
+    builderFiles.filter((file) => !readText(file).includes('.setUsePlatformDiagnostics(false)')),
+  );
 }
 
 function listDefinedResources(file: string): string[] {
@@ -71,6 +93,10 @@ export function createAndroidProjectChecks(config: AutolinkingConfig): Check[] {
     {
       name: 'Android: the release has only the documented permissions',
       run: () => checkPermissions(config),
+    },
+    {
+      name: 'Android: Media3 reports no diagnostics to the system',
+      run: () => checkPlatformDiagnostics(config),
     },
     { name: 'Android: every resource reference resolves', run: checkResources },
   ];

@@ -1,4 +1,6 @@
+import assert from 'node:assert/strict';
 import { XMLValidator } from 'fast-xml-parser';
+import { REPOSITORY_ROOT } from '../app-project/paths';
 import { assertNoProblems, type Check } from './check';
 import { listSourceFiles, readText } from './source-files';
 
@@ -22,7 +24,13 @@ function checkLeftovers(): void {
   );
 }
 
+function checkPatchTool(): void {
+  const { dependencies } = JSON.parse(readText(REPOSITORY_ROOT, 'package.json'));
+  assert(dependencies?.['patch-package'], 'postinstall needs patch-package in dependencies');
+}
+
 export const PROJECT_FILE_CHECKS: Check[] = [
   { name: 'Projects: every XML file is well formed', run: checkXmlSyntax },
   { name: 'Projects: no signing key or template name is present', run: checkLeftovers },
+  { name: 'Projects: an install with --omit=dev has the patch tool', run: checkPatchTool },
 ];
