@@ -47,7 +47,7 @@ export function HomeTabs({ navigation, route }: ScreenProps<'Home'>): ReactEleme
       {tab === 'queue' && <QueueScreen requestedQueueId={queueId} />}
       {tab === 'review' && <ReviewScreen />}
       {tab === 'settings' && <AboutScreen />}
-      <RestoreNotice isHidden={tab === 'review'} />
+      <RestoreNotice activeTab={tab} />
       <TabBar
         activeTab={tab}
         onSelect={(nextTab) => navigation.setParams({ tab: nextTab, queueId: undefined })}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PinnedContent } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { pageStyles } from '../../components/Screen';
-import { useAppNavigation } from '../../navigation/routes';
+import { type TabName, useAppNavigation } from '../../navigation/routes';
 import { getEngine, useEngineState } from '../../stores/engine-store';
 import { runAction } from '../../stores/toast-store';
 import { useRefreshOnReturn } from './use-refresh-on-return';
@@ -15,13 +15,22 @@ function refreshRestoreAlerts(): void {
 }
 
 /** For the other tabs: someone who has deleted their originals has no reason to open Review. */
-export function RestoreNotice({ isHidden }: { isHidden: boolean }): ReactElement | null {
+export function RestoreNotice({ activeTab }: { activeTab: TabName }): ReactElement | null {
   const { t } = useTranslation('review');
   const navigation = useAppNavigation();
   const alertCount = useEngineState((engine) => engine.ledger.getRestoreAlerts().length);
-  useEffect(refreshRestoreAlerts, []);
+  const isGridLoading = useEngineState(
+    ({ libraryIndex }) =>
+      activeTab === 'library' && ['idle', 'listing'].includes(libraryIndex.getStatus().phase),
+  );
+  useEffect(() => {
+    // The first refresh reads the whole ledger, which would delay the first thumbnails.
+    if (!isGridLoading) {
+      refreshRestoreAlerts();
+    }
+  }, [isGridLoading]);
   useRefreshOnReturn(refreshRestoreAlerts);
-  if (isHidden || alertCount === 0) {
+  if (activeTab === 'review' || alertCount === 0) {
     return null;
   }
   return (
