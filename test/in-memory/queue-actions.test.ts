@@ -139,6 +139,7 @@ describe('running', () => {
     const { app, system, library } = await launchApp();
     system.encoder.hold();
     const queueId = await app.startQueue([library.addAsset(CLIP)]);
+    await system.encoder.waitForRun();
     await new Promise(setImmediate);
     const jobs = app.queues.getQueueJobs(queueId);
     const writeCount = system.store.writtenKeys.length;
