@@ -57,3 +57,14 @@ it('acceptance check 3: a limit of 30 turns a 60 fps video into 30 fps', async (
     nb_frames: '60',
   });
 });
+
+it('meets a target just above the bitrate floor when the busy scene comes last', async () => {
+  const sourcePath = await generateVideo(createTemporaryPath('fireworks.mp4'), {
+    durationSec: 10,
+    videoBitsPerSec: 850_000,
+    videoFilter: "noise=alls=35:allf=t:enable='gt(t,7)'",
+    audioSource: null,
+  });
+  const { job } = await compressFile(sourcePath);
+  expect(job.outputBytes).toBeLessThan(job.sourceBytes * 0.4 * 1.05);
+});

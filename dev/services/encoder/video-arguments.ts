@@ -16,6 +16,11 @@ const JITTER_TOLERANCE = 0.1;
 /** A shorter clip ends before rate control converges, so it needs a buffer model to meet its rate. */
 const RATE_CONVERGENCE_SEC = 2;
 
+/** A stream exceeds its bitrate by less than its buffer, so this share bounds the overshoot. */
+const CONSTANT_RATE_BUFFER_SHARE = 0.05;
+/** A smaller buffer has no room for a key frame. */
+const MIN_CONSTANT_RATE_BUFFER_SEC = 0.5;
+
 /** Keeps the first frame of each interval of 1 / `frameRateLimit` seconds. */
 function buildFrameDropFilter(frameRateLimit: number): string {
   const getInterval = (time: string): string =>
@@ -50,12 +55,16 @@ function buildCodecArguments(plan: VideoPlan): string[] {
   return argumentsByCodec[plan.codec].flat();
 }
 
-function buildRateArguments({ videoBitsPerSec, source }: VideoPlan): string[] {
+function buildRateArguments(plan: VideoPlan): string[] {
+  const { videoBitsPerSec, prefersConstantBitrate, source } = plan;
   const bitrate = `${Math.round(videoBitsPerSec)}`;
-  if (source.durationSec >= RATE_CONVERGENCE_SEC) {
+  if (source.durationSec >= RATE_CONVERGENCE_SEC && !prefersConstantBitrate) {
     return ['-b:v', bitrate];
   }
-  const bufferBits = `${Math.round(videoBitsPerSec * source.durationSec)}`;
+  const bufferSec = prefersConstantBitrate
+    ? Math.max(source.durationSec * CONSTANT_RATE_BUFFER_SHARE, MIN_CONSTANT_RATE_BUFFER_SEC)
+    : source.durationSec;
+  const bufferBits = `${Math.round(videoBitsPerSec * bufferSec)}`;
   return ['-b:v', bitrate, '-maxrate:v', bitrate, '-bufsize:v', bufferBits];
 }
 

@@ -27,6 +27,8 @@ export interface VideoPlan {
   displaySize: PixelSize;
   /** Average-bitrate control, the only kind that phone encoders share. */
   videoBitsPerSec: number;
+  /** Set where an average overshot and cannot be lowered further. An encoder may lack this mode. */
+  prefersConstantBitrate?: boolean;
   /** The expected average frame rate of the output. */
   framesPerSec: number;
   /** Frames above this rate are dropped. Kept frames keep their timestamps. `null` keeps all. */

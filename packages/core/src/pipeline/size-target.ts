@@ -57,7 +57,7 @@ async function encodeVideoToSize(
     return first;
   }
   const second = await runner.runPlan(
-    { ...plan, videoBitsPerSec },
+    { ...plan, videoBitsPerSec, prefersConstantBitrate: videoBitsPerSec <= MIN_VIDEO_BITS_PER_SEC },
     scaleProgress(onProgress, FIRST_VIDEO_RUN_SHARE, 1),
   );
   const isSecondNearer = Math.abs(second.bytes - targetBytes) < Math.abs(first.bytes - targetBytes);

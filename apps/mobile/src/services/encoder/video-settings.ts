@@ -49,7 +49,7 @@ export function createVideoSettings(
     displayHeight: height,
     isDownscaled: width < source.displaySize.width || height < source.displaySize.height,
     videoBitsPerSec: plan.videoBitsPerSec,
-    prefersConstantBitrate: isBelowQualityFloor(platform, plan),
+    prefersConstantBitrate: plan.prefersConstantBitrate || isBelowQualityFloor(platform, plan),
     framesPerSec: plan.framesPerSec,
     frameRateLimit: plan.frameRateLimit ?? undefined,
     keyFrameIntervalSec: plan.keyFrameIntervalSec,
