@@ -2,6 +2,7 @@ import {
   type AssetSnapshot,
   type CreateQueueRequest,
   type CreateQueueResult,
+  type Estimator,
   type Job,
   type LibraryIndex,
   LIMITS,
@@ -24,6 +25,7 @@ export interface CreateQueueDependencies {
   registry: QueueRegistry;
   ledger: Ledger;
   libraryIndex: LibraryIndex;
+  estimator: Estimator;
 }
 
 type Source = Pick<AssetSnapshot, 'details' | 'thumbnailUri'>;
@@ -49,7 +51,12 @@ async function loadSources(
   return assetIds.flatMap((assetId) => sources.get(assetId) ?? []);
 }
 
-function createJob(id: string, queueId: string, { details, thumbnailUri }: Source): Job {
+function createJob(
+  id: string,
+  queueId: string,
+  { details, thumbnailUri }: Source,
+  estimatedOutputBytes: number | null,
+): Job {
   return {
     id,
     queueId,
@@ -63,7 +70,7 @@ function createJob(id: string, queueId: string, { details, thumbnailUri }: Sourc
     isHdr: details.flags.isHdr === 'yes',
     hasGainMap: details.flags.hasGainMap === 'yes',
     state: 'queued',
-    estimatedOutputBytes: null,
+    estimatedOutputBytes,
     tempOutputPath: null,
     outputBytes: null,
     report: null,
@@ -78,7 +85,7 @@ function createJob(id: string, queueId: string, { details, thumbnailUri }: Sourc
 
 export async function createQueue(
   context: EngineContext,
-  { registry, ledger, libraryIndex }: CreateQueueDependencies,
+  { registry, ledger, libraryIndex, estimator }: CreateQueueDependencies,
   request: CreateQueueRequest,
 ): Promise<CreateQueueResult> {
   const assetIds = [...new Set(request.assetIds)];
@@ -98,11 +105,16 @@ export async function createQueue(
     autoSave: false,
   });
 
+  function estimateOutputBytes({ details }: Source): number | null {
+    const item = libraryIndex.getItem(details.id);
+    return item ? estimator.estimateItem(item, request.preset).outputBytes : null;
+  }
+
   await ledger.load();
   let sortIndex = 0;
   const records = await mapBatches(assetIds, ASSETS_PER_BATCH, async (batch) =>
     (await loadSources(context, libraryIndex, batch)).map((source): JobRecord => ({
-      job: createJob(context.createId(), model.id, source),
+      job: createJob(context.createId(), model.id, source, estimateOutputBytes(source)),
       sortIndex: sortIndex++,
       knownCopyCount: ledger.getCopyJobIds(source.details.id).length,
       crashCount: 0,

@@ -1,4 +1,4 @@
-import type { Estimator, Job, QueueService } from '@pare/contracts';
+import type { Job, QueueService } from '@pare/contracts';
 
 import type { EngineContext } from '../engine/context';
 import { CopySaver } from '../saving/copy-saver';
@@ -21,7 +21,7 @@ interface ManagedQueueService extends QueueService {
 
 export function createQueueService(
   context: EngineContext,
-  dependencies: CreateQueueDependencies & { estimator: Estimator },
+  dependencies: CreateQueueDependencies,
 ): ManagedQueueService {
   const { system, tasks, writes } = context;
   const { registry, ledger, estimator } = dependencies;
