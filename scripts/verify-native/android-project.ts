@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import { APP_DIRECTORY } from '../app-project/paths';
 import type { AutolinkingConfig } from '../app-project/react-native-cli';
 import { assertNoProblems, type Check } from './check';
-import { listSourceFiles, readText } from './source-files';
+import { listFilesIn, listSourceFiles, readText } from './source-files';
 
 /** PRIVACY.md explains each of these. */
 const RELEASE_PERMISSIONS = [
@@ -53,17 +53,10 @@ function checkPermissions(config: AutolinkingConfig): void {
   assert.deepEqual([...new Set(keptNames)].sort(), RELEASE_PERMISSIONS);
 }
 
-function listJvmSourceFiles(moduleDirectory: string): string[] {
-  const sourceDirectory = path.join(moduleDirectory, 'src/main');
-  return readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
-    .filter((file) => /\.(java|kt)$/.test(file))
-    .map((file) => path.join(sourceDirectory, file));
-}
-
 /** By default Media3 reports each playback and export to the system, and Google may collect that. */
 function checkPlatformDiagnostics(config: AutolinkingConfig): void {
   const builderFiles = listModuleDirectories(config)
-    .flatMap(listJvmSourceFiles)
+    .flatMap((directory) => listFilesIn(path.join(directory, 'src/main'), /\.(java|kt)$/))
     .filter((file) => MEDIA3_BUILDER_PATTERN.test(readText(file)));
   assert(builderFiles.length > 0, `No file matches ${MEDIA3_BUILDER_PATTERN}`);
   assertNoProblems(

@@ -4,7 +4,7 @@ import { execa } from 'execa';
 import { NATIVE_MEDIA_DIRECTORY } from '../app-project/paths';
 import { type AutolinkingConfig, type Platform, PLATFORMS } from '../app-project/react-native-cli';
 import { assertNoProblems, type Check } from './check';
-import { listSourceFiles, readText } from './source-files';
+import { listFilesIn, listSourceFiles, readText } from './source-files';
 import { findMissingMethods, parseHybridObjects } from './spec-parity';
 
 const EXTENSIONS = { ios: 'swift', android: 'kt' };
@@ -24,6 +24,15 @@ function checkSpecParity(platform: Platform): void {
   assertNoProblems(problems);
 }
 
+/** See patches/react-native-mmkv+4.3.2.md. */
+function checkSwiftBridges(config: AutolinkingConfig): void {
+  const bridgeFiles = Object.values(config.dependencies).flatMap(({ root }) =>
+    listFilesIn(path.join(root, 'nitrogen'), /_cxx\.swift$/),
+  );
+  assert(bridgeFiles.length > 0, 'No Swift bridge was found');
+  assertNoProblems(bridgeFiles.filter((file) => readText(file).includes('Bool(fromCxx:')));
+}
+
 export function createNativeModuleChecks(
   outputDirectory: string,
   config: AutolinkingConfig,
@@ -37,6 +46,10 @@ export function createNativeModuleChecks(
         await runInPackage`nitrogen --out ${generatedDirectory}`;
         await runInPackage`git diff --no-index --name-status nitrogen/generated ${generatedDirectory}`;
       },
+    },
+    {
+      name: "Nitro: no library's Swift bridge converts a pointer to Bool",
+      run: () => checkSwiftBridges(config),
     },
     ...PLATFORMS.flatMap((platform): Check[] => [
       {
