@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { getErrorMessage, PareError, type Files } from '@pare/contracts';
@@ -17,19 +16,30 @@ const ZLIB_STRATEGIES = {
 };
 const CHUNK_BYTES = 1 << 20;
 
+/** Reuses one buffer. A stream allocates one a chunk, and tens of them wait for each collection. */
+async function computeFileDigest(filePath: string): Promise<string> {
+  const hash = createHash('sha256');
+  const buffer = Buffer.allocUnsafe(CHUNK_BYTES);
+  const file = await open(filePath);
+  try {
+    for (;;) {
+      const { bytesRead } = await file.read({ buffer });
+      if (bytesRead === 0) {
+        return hash.digest('hex');
+      }
+      hash.update(buffer.subarray(0, bytesRead));
+    }
+  } finally {
+    await file.close();
+  }
+}
+
 export function createFiles(paths: SandboxPaths, system: SystemModel): Files {
   return {
     getSize: async (uri) => (await stat(paths.resolvePath(uri))).size,
     read: (uri, offset, length) =>
       withFileSource(paths.resolvePath(uri), (source) => source.read(offset, length)),
-    async computeDigest(uri) {
-      const hash = createHash('sha256');
-      const stream = createReadStream(paths.resolvePath(uri), { highWaterMark: CHUNK_BYTES });
-      for await (const chunk of stream) {
-        hash.update(chunk);
-      }
-      return hash.digest('hex');
-    },
+    computeDigest: async (uri) => computeFileDigest(paths.resolvePath(uri)),
 
     resolveUri: async (workPath) => paths.toUri(paths.getWorkFilePath(workPath)),
     async write(workPath, bytes) {

@@ -13,7 +13,10 @@ export const FRAME_TIME_FILTERS = [
 
 /** Reads what `FRAME_TIME_FILTERS` printed, as seconds. */
 export function parseFrameTimes(log: string): number[] {
-  return [...log.matchAll(/ pts:(-?\d+)/g)].map((match) => Number(match[1]) / MICROSECONDS_PER_SEC);
+  return Array.from(
+    log.matchAll(/ pts:(-?\d+)/g),
+    (match) => Number(match[1]) / MICROSECONDS_PER_SEC,
+  );
 }
 
 /**

@@ -16,10 +16,11 @@ import {
   TIME_TOLERANCE_SEC,
 } from './frame-times';
 
-// A seek costs the start of a process, and the frames since the previous key frame.
-const PROCESS_START_COST_PIXELS = 30_000_000;
-const KEY_FRAME_DISTANCE_SEC = 3;
-const MAX_CONCURRENT_PASSES = 2;
+// A seek costs the start of a process, and the frames since the previous key frame. Phones and Pare
+// write one at least every 2 s, so it is 1 s away on average.
+const PROCESS_START_COST_PIXELS = 20_000_000;
+const KEY_FRAME_DISTANCE_SEC = 1;
+const MAX_CONCURRENT_PASSES = 4;
 
 const BYTES_PER_PIXEL = { gray: 1, rgb24: 3, rgba: 4 };
 
