@@ -4,3 +4,4 @@ export * from './library';
 export * from './pipeline';
 export * from './presets';
 export { createCopyFileName } from './saving';
+export { memoizeLoad } from './utils';

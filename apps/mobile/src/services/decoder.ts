@@ -5,10 +5,9 @@ import {
   type PixelSize,
   type SampledFrame,
 } from '@pare/contracts';
-import { inspectUri } from '@pare/core';
+import { inspectUri, memoizeLoad } from '@pare/core';
 import { createViewport, type FrameSamples } from '@pare/native-media';
 import { removeIfPresent, toFileUri } from './file-utils';
-import { memoizeResult } from './memoize-result';
 import type { ServiceContext } from './service-context';
 
 const FRAME_TOLERANCE_SEC = 0.001;
@@ -42,7 +41,7 @@ export function createDecoder({ media, files, fileSystem }: ServiceContext): Dec
   const videoGeometries = new Map<string, Geometry>();
   let stillCount = 0;
 
-  const prepareStillDirectory = memoizeResult(async () => {
+  const prepareStillDirectory = memoizeLoad(async () => {
     const directory = `${fileSystem.CachesDirectoryPath}/stills`;
     await removeIfPresent(fileSystem, directory);
     await fileSystem.mkdir(directory);

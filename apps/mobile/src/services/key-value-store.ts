@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@pare/contracts';
-import { memoizeResult } from './memoize-result';
+import { memoizeLoad } from '@pare/core';
 import type { NativeLibraries } from './native-libraries';
 
 function parseStoredText(text: string | undefined): unknown {
@@ -15,7 +15,7 @@ export function createKeyValueStore(
   { createMMKV, fileSystem }: NativeLibraries,
   id: string,
 ): KeyValueStore {
-  const openStorage = memoizeResult(async () => {
+  const openStorage = memoizeLoad(async () => {
     // Asset ids are valid on one phone only, so a restored ledger would report every copy as lost.
     const path = `${fileSystem.DocumentDirectoryPath}/store`;
     await fileSystem.mkdir(path, { NSURLIsExcludedFromBackupKey: true });

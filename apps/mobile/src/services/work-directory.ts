@@ -1,6 +1,6 @@
 import { assertWorkPath } from '@pare/contracts';
+import { memoizeLoad } from '@pare/core';
 import type { NativeMedia } from '@pare/native-media';
-import { memoizeResult } from './memoize-result';
 
 /** Both methods resolve with absolute paths, which may change between launches. */
 export interface WorkDirectory {
@@ -9,7 +9,7 @@ export interface WorkDirectory {
 }
 
 export function createWorkDirectory(media: NativeMedia): WorkDirectory {
-  const getPath = memoizeResult(() => media.environment.prepareWorkDirectory());
+  const getPath = memoizeLoad(() => media.environment.prepareWorkDirectory());
   return {
     getPath,
     async resolvePath(workPath) {

@@ -8,7 +8,7 @@ import {
 import type { EngineContext } from '../engine/context';
 import { checkPairs, PAIRS_PER_LOOKUP } from '../ledger/check-pairs';
 import type { Ledger } from '../ledger/ledger';
-import { forEachBatch } from '../storage';
+import { forEachBatch } from '../utils';
 
 /** A running queue or a cloud sync can change the library without end. */
 const MAX_PASSES_WHILE_LIBRARY_CHANGES = 3;

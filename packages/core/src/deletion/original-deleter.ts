@@ -4,7 +4,8 @@ import { createFailureLogger } from '../diagnostics';
 import type { EngineContext } from '../engine/context';
 import type { Ledger } from '../ledger/ledger';
 import type { SpaceTracker } from '../ledger/space-tracker';
-import { createRecordTable, mapBatches, type RecordTable } from '../storage';
+import { createRecordTable, type RecordTable } from '../storage';
+import { mapBatches } from '../utils';
 import { checkAllPairs, checkPairsUntilStable, findBlocker } from './deletion-check';
 import {
   DELETION_INTENTS_FORMAT,

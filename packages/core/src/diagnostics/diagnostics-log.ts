@@ -2,7 +2,8 @@ import { createEmitter, type DiagnosticsLog, getErrorCode, type LogEntry } from 
 import pLimit from 'p-limit';
 import * as v from 'valibot';
 
-import { createRecordTable, memoizeLoad, type StorageContext } from '../storage';
+import { createRecordTable, type StorageContext } from '../storage';
+import { memoizeLoad } from '../utils';
 
 const MAX_LOG_ENTRY_COUNT = 300;
 

@@ -1,7 +1,7 @@
 import { type Files, getErrorCode } from '@pare/contracts';
 
 import { createFailureLogger } from '../diagnostics';
-import { mapBatches } from '../storage';
+import { mapBatches } from '../utils';
 import type { EngineContext } from './context';
 
 const FILES_PER_BATCH = 100;

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import { OriginalDeleter } from '../deletion';
 import type { EngineContext } from '../engine/context';
-import { forEachBatch, mapBatches } from '../storage';
+import { forEachBatch, mapBatches } from '../utils';
 import { buildReview, UNLOADED_REVIEW } from './build-review';
 import { checkPairs, PAIRS_PER_LOOKUP } from './check-pairs';
 import type { Ledger } from './ledger';

@@ -6,7 +6,8 @@ import {
 } from '@pare/contracts';
 
 import type { EngineContext } from '../engine/context';
-import { createRecordTable, memoizeLoad, type RecordTable } from '../storage';
+import { createRecordTable, type RecordTable } from '../storage';
+import { memoizeLoad } from '../utils';
 import { isOriginalDeleted, LEDGER_FORMAT, type LedgerRecord } from './ledger-record';
 
 /** What the library last said about a pair. Never stored. */

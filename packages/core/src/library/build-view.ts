@@ -1,8 +1,8 @@
 import type { DaySection, LibraryQuery, LibraryView } from '@pare/contracts';
 import { createTimeSlicer } from '@pare/formats';
 
+import { sortDescending } from '../utils';
 import type { IndexEntry } from './index-entry';
-import { sortDescending } from './sort-descending';
 
 /** Reading the clock costs more than filtering one entry. */
 const ENTRIES_PER_CLOCK_CHECK = 4096;

@@ -2,6 +2,7 @@ import { getErrorCode } from '@pare/contracts';
 import { createTimeSlicer } from '@pare/formats';
 
 import { createRecordTable, type StorageContext } from '../storage';
+import { createThrottle } from '../utils';
 import {
   decodeRecord,
   DETAILS_CHUNK_FORMAT,
@@ -10,7 +11,6 @@ import {
 } from './details-record';
 import type { IndexEntry } from './index-entry';
 import type { ItemTable } from './item-table';
-import { createThrottle } from './throttle';
 
 const RECORDS_PER_CHUNK = 500;
 const WRITE_INTERVAL_MS = 3000;

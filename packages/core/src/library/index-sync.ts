@@ -11,12 +11,12 @@ import {
 } from '@pare/contracts';
 import { createTimeSlicer } from '@pare/formats';
 
+import { createThrottle } from '../utils';
 import type { AlbumCatalog } from './album-catalog';
 import { createAssetLister } from './asset-lister';
 import type { DetailsCache } from './details-cache';
 import type { DetailsLoader } from './details-loader';
 import type { ItemTable } from './item-table';
-import { createThrottle } from './throttle';
 
 /** A running queue changes the library with every copy that it saves. */
 const MIN_RELIST_DELAY_MS = 400;

@@ -1,9 +1,9 @@
 import type { Asset, AssetDetails, Inspection, LibraryTotals } from '@pare/contracts';
 
+import { isShallowEqual } from '../utils';
 import type { CopyRegistry } from './copy-registry';
 import { decodeFlags, encodeFlags } from './flag-codes';
 import { createEntry, type IndexEntry, mergeByDate } from './index-entry';
-import { isShallowEqual } from './is-shallow-equal';
 
 export interface ItemTable {
   getEntry(assetId: string): IndexEntry | undefined;

@@ -12,6 +12,7 @@ import {
   type Services,
 } from '@pare/contracts';
 
+import { createThrottle, isShallowEqual } from '../utils';
 import { createAlbumCatalog } from './album-catalog';
 import { buildView, dependsOnDetails } from './build-view';
 import { createCopyRegistry } from './copy-registry';
@@ -19,10 +20,8 @@ import { createDetailsCache } from './details-cache';
 import { createDetailsLoader } from './details-loader';
 import type { IndexEntry } from './index-entry';
 import { createIndexSync } from './index-sync';
-import { isShallowEqual } from './is-shallow-equal';
 import { createItemInspector } from './item-inspector';
 import { createItemTable } from './item-table';
-import { createThrottle } from './throttle';
 
 /** While details load, views are rebuilt at most this often. */
 const VIEW_REFRESH_INTERVAL_MS = 1000;

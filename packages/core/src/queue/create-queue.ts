@@ -14,7 +14,7 @@ import type { EngineContext } from '../engine/context';
 import type { Ledger } from '../ledger';
 import { presetSchema } from '../presets';
 import { isCopyFileName } from '../saving';
-import { mapBatches } from '../storage';
+import { mapBatches } from '../utils';
 import { QueueModel } from './queue-model';
 import type { QueueRegistry } from './queue-registry';
 import type { JobRecord } from './records';

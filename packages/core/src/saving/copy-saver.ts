@@ -13,7 +13,7 @@ import {
 } from '../queue/job-rules';
 import type { QueueRegistry } from '../queue/queue-registry';
 import type { SaveIntent } from '../queue/records';
-import { forEachBatch } from '../storage';
+import { forEachBatch } from '../utils';
 import { findCopy, hasOutputFile, writeCopy } from './copy-writer';
 import { createLedgerRecord } from './create-ledger-record';
 

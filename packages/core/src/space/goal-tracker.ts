@@ -1,8 +1,7 @@
 import type { LedgerService, QueueService, QueueSummary, SpaceGoal } from '@pare/contracts';
 
-import { isShallowEqual } from '../library/is-shallow-equal';
-import { createThrottle } from '../library/throttle';
-import { createRecordTable, memoizeLoad, type StorageContext } from '../storage';
+import { createRecordTable, type StorageContext } from '../storage';
+import { createThrottle, isShallowEqual, memoizeLoad } from '../utils';
 import { computeGoalAmounts, describeGoal, isCompressing } from './goal-progress';
 import { GOAL_RECORD_FORMAT, GOAL_RECORD_ID, type GoalRecord } from './goal-record';
 

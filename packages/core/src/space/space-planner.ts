@@ -16,7 +16,7 @@ import {
 } from '@pare/contracts';
 import pLimit from 'p-limit';
 
-import { createThrottle } from '../library/throttle';
+import { createThrottle } from '../utils';
 import { createGoalTracker } from './goal-tracker';
 import { createPlan } from './create-plan';
 import { createSurveyor } from './surveyor';

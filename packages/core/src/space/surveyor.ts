@@ -10,8 +10,8 @@ import type {
 } from '@pare/contracts';
 import { createTimeSlicer } from '@pare/formats';
 
-import { sortDescending } from '../library/sort-descending';
 import { MIN_AUTO_SAVE_SAVING } from '../queue';
+import { sortDescending } from '../utils';
 
 const ITEMS_PER_CLOCK_CHECK = 128;
 

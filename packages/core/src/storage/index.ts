@@ -1,5 +1,3 @@
-export * from './batches';
-export * from './memoize-load';
 export * from './model-schemas';
 export * from './record-table';
 export * from './write-queue';

@@ -1,7 +1,6 @@
 import type { DiagnosticsLog, KeyValueStore } from '@pare/contracts';
 import * as v from 'valibot';
-
-import { forEachBatch, mapBatches } from './batches';
+import { forEachBatch, mapBatches } from '../utils';
 
 /** Small enough that an interpreter validates one batch of the largest records within a frame. */
 const RECORDS_PER_BATCH = 50;

@@ -4,8 +4,8 @@ import {
   type LibraryEvent,
   type MediaLibrary,
 } from '@pare/contracts';
+import { memoizeLoad } from '@pare/core';
 import type { Permission } from 'react-native';
-import { memoizeResult } from '../memoize-result';
 import type { ServiceContext } from '../service-context';
 
 const LIBRARY_PROMPT_KEY = 'library';
@@ -37,7 +37,7 @@ export function createAccessMethods(
 ): AccessMethods {
   const { platform, media, foreground, promptHistory, iosPermissions } = context;
   const emitAssetsChanged = (): void => events.emit({ type: 'assets-changed' });
-  const observeChanges = memoizeResult(() => media.library.observeChanges(emitAssetsChanged));
+  const observeChanges = memoizeLoad(() => media.library.observeChanges(emitAssetsChanged));
   let knownAccess: LibraryAccess = 'undetermined';
 
   async function readAccess(): Promise<LibraryAccess> {

@@ -1,7 +1,7 @@
 /** Keeps a task that is requested continuously to a fifth of the time. */
 const DELAY_PER_RUN_TIME = 4;
 
-export interface Throttle {
+interface Throttle {
   /** Schedules one run, unless one is scheduled already. */
   schedule(): void;
   /** Runs the task now, or after the run in progress. Replaces a scheduled run. */

@@ -1,6 +1,6 @@
 /** Runs `load` once and shares its promise. After a rejection, the next call runs it again. */
-export function memoizeLoad(load: () => Promise<void>): () => Promise<void> {
-  let promise: Promise<void> | null = null;
+export function memoizeLoad<Value>(load: () => Promise<Value>): () => Promise<Value> {
+  let promise: Promise<Value> | null = null;
   return () => {
     promise ??= load().catch((error: unknown) => {
       promise = null;
