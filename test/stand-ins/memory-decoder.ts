@@ -66,9 +66,17 @@ function drawPlane(
 ): Uint8Array {
   const channelCount = request.pixelFormat === 'rgba' ? 4 : 1;
   const plane = new Uint8Array(region.width * region.height * channelCount);
+  const lineBytes = region.width * channelCount;
   let offset = 0;
+  let previousRow = -1;
   for (let y = region.y; y < region.y + region.height; y++) {
     const row = Math.floor((y * GRID_SIZE) / request.scaledSize.height);
+    if (row === previousRow) {
+      plane.copyWithin(offset, offset - lineBytes, offset);
+      offset += lineBytes;
+      continue;
+    }
+    previousRow = row;
     for (let x = region.x; x < region.x + region.width; x++) {
       const cellIndex = row * GRID_SIZE + Math.floor((x * GRID_SIZE) / request.scaledSize.width);
       const opacity = content.isTransparent && cellIndex === 0 ? 0 : 1;
