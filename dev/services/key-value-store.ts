@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import type { KeyValueStore } from '@pare/contracts';
+import { type KeyValueStore, parseStoredText } from '@pare/contracts';
 
 const ENTRY_EXTENSION = '.entry';
 
@@ -18,14 +18,6 @@ function readEntries(directory: string): Map<string, string> {
   return textByKey;
 }
 
-function parseValue(text = 'null'): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return text;
-  }
-}
-
 /**
  * One file per key, holding the URL-encoded key on its first line and then the value. Writes are
  * synchronous, as MMKV's are, so they reach the disk in the order of the calls.
@@ -39,8 +31,8 @@ export function openKeyValueStore(directory: string): KeyValueStore {
   }
 
   return {
-    get: async (key) => parseValue(textByKey.get(key)),
-    getMany: async (keys) => keys.map((key) => parseValue(textByKey.get(key))),
+    get: async (key) => parseStoredText(textByKey.get(key)),
+    getMany: async (keys) => keys.map((key) => parseStoredText(textByKey.get(key))),
     async set(key, value) {
       const text = JSON.stringify(value);
       const entryPath = getEntryPath(key);

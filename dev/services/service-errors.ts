@@ -1,4 +1,4 @@
-import { getErrorMessage, PareError, type ErrorCode } from '@pare/contracts';
+import { convertServiceErrors, type ErrorCode, getErrorMessage, PareError } from '@pare/contracts';
 
 const CODE_BY_ERRNO: Record<string, ErrorCode> = {
   ENOENT: 'file-missing',
@@ -15,20 +15,9 @@ export function toPareError(error: unknown, defaultCode: ErrorCode): PareError {
   return new PareError(CODE_BY_ERRNO[code] ?? defaultCode, message, { cause: error });
 }
 
-/** Makes every method but `subscribe` reject with a `PareError`, as the contracts require. */
 export function wrapServiceErrors<Service extends object>(
   service: Service,
   defaultCode: ErrorCode,
 ): Service {
-  const entries = Object.entries(service).map(([methodName, method]) => {
-    const callMethod = async (...parameters: unknown[]): Promise<unknown> => {
-      try {
-        return await method(...parameters);
-      } catch (error) {
-        throw toPareError(error, defaultCode);
-      }
-    };
-    return [methodName, methodName === 'subscribe' ? method : callMethod];
-  });
-  return Object.fromEntries(entries);
+  return convertServiceErrors(service, (error) => toPareError(error, defaultCode));
 }

@@ -3,6 +3,7 @@ import {
   type Asset,
   type AssetDetails,
   type AssetLookup,
+  hasLibraryAccess,
   type MediaLibrary,
   type OpenAssetRequest,
   PareError,
@@ -31,7 +32,7 @@ export function createMemoryLibrary(dependencies: LibraryDependencies): MediaLib
   });
 
   function assertAccess(): void {
-    if (state.access !== 'granted' && state.access !== 'limited') {
+    if (!hasLibraryAccess(state.access)) {
       throw new PareError('access-denied', `Library access is ${state.access}`);
     }
   }

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@pare/contracts';
+import { type KeyValueStore, parseStoredText } from '@pare/contracts';
 
 export interface StoreState {
   /** The stored JSON text by key. A test may plant any text here. */
@@ -10,14 +10,7 @@ export interface StoreState {
 }
 
 export function createMemoryStore(state: StoreState): KeyValueStore {
-  function readValue(key: string): unknown {
-    const text = state.entries.get(key) ?? 'null';
-    try {
-      return JSON.parse(text);
-    } catch {
-      return text;
-    }
-  }
+  const readValue = (key: string): unknown => parseStoredText(state.entries.get(key));
 
   return {
     get: async (key) => readValue(key),

@@ -1,4 +1,10 @@
-import type { ImageInfo, PixelRect, PixelSize, StillRequest, VideoInfo } from '@pare/contracts';
+import {
+  type ImageInfo,
+  type PixelRect,
+  shrinkToFit,
+  type StillRequest,
+  type VideoInfo,
+} from '@pare/contracts';
 import sharp, { type Sharp } from 'sharp';
 import type { PhotoReader } from './photo-reader';
 import { buildStillFilters } from './video-color';
@@ -7,14 +13,6 @@ import { decodeFrames } from './video-frames';
 export interface MediaFile {
   filePath: string;
   info: VideoInfo | ImageInfo;
-}
-
-function fitSize({ width, height }: PixelSize, maxSize: PixelSize): PixelSize {
-  const scale = Math.min(1, maxSize.width / width, maxSize.height / height);
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
 }
 
 function cropImage(image: Sharp, { x, y, width, height }: PixelRect): Sharp {
@@ -28,7 +26,7 @@ export async function openStill(
   { timeSec, region, maxSize }: Omit<StillRequest, 'uri'>,
   signal?: AbortSignal,
 ): Promise<Sharp> {
-  const outputSize = fitSize(region ?? info.displaySize, maxSize);
+  const outputSize = shrinkToFit(region ?? info.displaySize, maxSize);
   let image: Sharp;
   if (info.type === 'image') {
     image = await photos.openPhoto(filePath, info);

@@ -1,10 +1,11 @@
 import {
-  createEmitter,
-  PareError,
   type AssetLookup,
+  createEmitter,
+  hasLibraryAccess,
   type LibraryAccess,
   type LibraryEvent,
   type MediaLibrary,
+  PareError,
 } from '@pare/contracts';
 import type { SandboxPaths } from '../sandbox-paths';
 import type { SystemModel } from '../system/system-model';
@@ -46,7 +47,7 @@ export function createMediaLibrary(dependencies: MediaLibraryDependencies): Medi
   });
 
   function assertAccess(): void {
-    if (!hasFullAccess() && getAccess() !== 'limited') {
+    if (!hasLibraryAccess(getAccess())) {
       throw new PareError('access-denied', `Library access is ${getAccess()}`);
     }
   }

@@ -1,4 +1,4 @@
-import type { Services } from '@pare/contracts';
+import { convertServiceErrors, type Services } from '@pare/contracts';
 import { parseNativeError } from '@pare/native-media';
 import { createDecoder } from './decoder';
 import { createDevice } from './device';
@@ -11,30 +11,9 @@ import type { NativeLibraries } from './native-libraries';
 import type { ServiceContext } from './service-context';
 import { createWorkDirectory } from './work-directory';
 
-type AsyncMethod = (...args: unknown[]) => Promise<unknown>;
-
-function convertRejection(method: AsyncMethod): AsyncMethod {
-  return async (...args) => {
-    try {
-      return await method(...args);
-    } catch (error) {
-      throw parseNativeError(error);
-    }
-  };
-}
-
-/** Makes every asynchronous method of `service` reject with a `PareError`. */
-function convertErrors<Service extends object>(service: Service): Service {
-  const methods = Object.entries(service).map(([name, method]) => [
-    name,
-    name === 'subscribe' ? method : convertRejection(method),
-  ]);
-  return Object.fromEntries(methods);
-}
-
 export function createServices(libraries: NativeLibraries): Services {
   const workDirectory = createWorkDirectory(libraries.media);
-  const files = convertErrors(createFiles(libraries, workDirectory));
+  const files = convertServiceErrors(createFiles(libraries, workDirectory), parseNativeError);
   const context: ServiceContext = {
     ...libraries,
     workDirectory,
@@ -43,11 +22,11 @@ export function createServices(libraries: NativeLibraries): Services {
     promptHistory: createKeyValueStore(libraries, 'prompt-history'),
   };
   return {
-    library: convertErrors(createMediaLibrary(context)),
-    encoder: convertErrors(createEncoder(context)),
-    decoder: convertErrors(createDecoder(context)),
-    store: convertErrors(createKeyValueStore(libraries, 'records')),
+    library: convertServiceErrors(createMediaLibrary(context), parseNativeError),
+    encoder: convertServiceErrors(createEncoder(context), parseNativeError),
+    decoder: convertServiceErrors(createDecoder(context), parseNativeError),
+    store: convertServiceErrors(createKeyValueStore(libraries, 'records'), parseNativeError),
     files,
-    device: convertErrors(createDevice(context)),
+    device: convertServiceErrors(createDevice(context), parseNativeError),
   };
 }

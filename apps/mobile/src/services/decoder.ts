@@ -2,8 +2,8 @@ import {
   type Decoder,
   type ImageInfo,
   PareError,
-  type PixelSize,
   type SampledFrame,
+  shrinkToFit,
 } from '@pare/contracts';
 import { inspectUri, memoizeLoad } from '@pare/core';
 import { createViewport, type FrameSamples } from '@pare/native-media';
@@ -16,12 +16,6 @@ const BYTES_PER_PIXEL = { luma: 1, rgba: 4 };
 const UPRIGHT = 1;
 
 type Geometry = Pick<ImageInfo, 'orientation' | 'displaySize'>;
-
-function shrinkToFit({ width, height }: PixelSize, maxSize: PixelSize): PixelSize {
-  const scale = Math.min(1, maxSize.width / width, maxSize.height / height);
-  const scaleEdge = (edge: number): number => Math.max(1, Math.round(edge * scale));
-  return { width: scaleEdge(width), height: scaleEdge(height) };
-}
 
 function splitSamples({ timesSec, pixels }: FrameSamples, planeLengths: number[]): SampledFrame[] {
   const bytes = new Uint8Array(pixels);

@@ -1,15 +1,6 @@
-import type { KeyValueStore } from '@pare/contracts';
+import { type KeyValueStore, parseStoredText } from '@pare/contracts';
 import { memoizeLoad } from '@pare/core';
 import type { NativeLibraries } from './native-libraries';
-
-function parseStoredText(text: string | undefined): unknown {
-  if (text === undefined) return null;
-  try {
-    return JSON.parse(text);
-  } catch {
-    return text;
-  }
-}
 
 export function createKeyValueStore(
   { createMMKV, fileSystem }: NativeLibraries,

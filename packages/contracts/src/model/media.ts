@@ -13,6 +13,15 @@ export interface PixelSize {
   height: number;
 }
 
+/** Keeps the aspect ratio, and never enlarges. */
+export function shrinkToFit({ width, height }: PixelSize, maxSize: PixelSize): PixelSize {
+  const scale = Math.min(1, maxSize.width / width, maxSize.height / height);
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
 /** Whole pixels, with the origin at the top left of the upright picture. */
 export interface PixelRect extends PixelSize {
   x: number;

@@ -14,6 +14,7 @@ export const MAX_LONG_EDGE_OPTIONS = [null, 4096, 3072, 2048, 1024] as const;
 export const AUTO_SCORE_OPTIONS = [95, 90, 82] as const;
 export const PERCENT_RANGE = { min: 10, max: 95 } as const;
 export const PHOTO_QUALITY_RANGE = { min: 0.1, max: 1 } as const;
+export const REFERENCE_PHOTO_QUALITY = 0.7;
 
 export const TARGET_RANGES = {
   percent: PERCENT_RANGE,

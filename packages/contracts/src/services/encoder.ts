@@ -6,7 +6,12 @@ import type {
   VideoContainer,
 } from '../model/media-info';
 import type { EncoderPlan, VideoPlan } from '../model/plan';
-import { PHOTO_QUALITY_RANGE, type PhotoFormat, type VideoCodec } from '../model/preset';
+import {
+  PHOTO_QUALITY_RANGE,
+  type PhotoFormat,
+  REFERENCE_PHOTO_QUALITY,
+  type VideoCodec,
+} from '../model/preset';
 import type { Subscribable } from '../subscription';
 
 export interface EncoderCapabilities {
@@ -56,18 +61,17 @@ export interface Encoder extends Subscribable<RunProgress> {
   cancel(runId: string): Promise<void>;
 }
 
-/** An encoder's own values for the lowest quality, for 0.7 and for the highest. */
+/** An encoder's own values for the lowest, the reference and the highest quality. */
 export interface QualityScale {
   min: number;
   reference: number;
   max: number;
 }
 
-const REFERENCE_QUALITY = 0.7;
-
 /** Maps the `quality` of a `PhotoPlan` onto an encoder's own scale. */
 export function scaleQuality(quality: number, scale: QualityScale): number {
-  const bound = quality < REFERENCE_QUALITY ? 'min' : 'max';
-  const fraction = (quality - REFERENCE_QUALITY) / (PHOTO_QUALITY_RANGE[bound] - REFERENCE_QUALITY);
+  const bound = quality < REFERENCE_PHOTO_QUALITY ? 'min' : 'max';
+  const fraction =
+    (quality - REFERENCE_PHOTO_QUALITY) / (PHOTO_QUALITY_RANGE[bound] - REFERENCE_PHOTO_QUALITY);
   return scale.reference + fraction * (scale[bound] - scale.reference);
 }

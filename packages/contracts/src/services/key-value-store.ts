@@ -9,3 +9,13 @@ export interface KeyValueStore {
   /** In no particular order. */
   listKeys(prefix: string): Promise<string[]>;
 }
+
+/** The result of `KeyValueStore.get` for a key's stored text, which is `undefined` if it has none. */
+export function parseStoredText(text: string | undefined): unknown {
+  if (text === undefined) return null;
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}

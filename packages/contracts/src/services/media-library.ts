@@ -5,6 +5,10 @@ import type { RunProgress } from './encoder';
 
 export type LibraryAccess = 'undetermined' | 'denied' | 'limited' | 'granted';
 
+export function hasLibraryAccess(access: LibraryAccess): boolean {
+  return access === 'granted' || access === 'limited';
+}
+
 export interface AssetPage {
   assets: Asset[];
   /** `null` after the last page. */

@@ -1,3 +1,4 @@
+import type { PareError } from '../errors';
 import type { Decoder } from './decoder';
 import type { Device } from './device';
 import type { Encoder } from './encoder';
@@ -16,4 +17,22 @@ export interface Services {
   store: KeyValueStore;
   files: Files;
   device: Device;
+}
+
+/** Makes every method of `service` but `subscribe` reject with the result of `toPareError`. */
+export function convertServiceErrors<Service extends object>(
+  service: Service,
+  toPareError: (error: unknown) => PareError,
+): Service {
+  const entries = Object.entries(service).map(([methodName, method]) => {
+    const callMethod = async (...parameters: unknown[]): Promise<unknown> => {
+      try {
+        return await method(...parameters);
+      } catch (error) {
+        throw toPareError(error);
+      }
+    };
+    return [methodName, methodName === 'subscribe' ? method : callMethod];
+  });
+  return Object.fromEntries(entries);
 }

@@ -3,6 +3,7 @@ import {
   createEmitter,
   type DeviceStatus,
   type DiagnosticsLog,
+  hasLibraryAccess,
   type LibraryAccess,
   type Services,
   type Subscribable,
@@ -102,7 +103,7 @@ export async function createSystemMonitor(
       requestAccess: () => library.requestAccess().then(accessObserver.applyEvent),
     },
     subscribe: statusEmitter.subscribe,
-    hasAccess: () => access === 'granted' || access === 'limited',
+    hasAccess: () => hasLibraryAccess(access),
     getStatus: () => status,
     readFreeBytes: () => device.getFreeBytes().catch(() => null),
     async refresh() {

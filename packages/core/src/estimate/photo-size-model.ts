@@ -1,4 +1,4 @@
-import type { PhotoFormat, Preset } from '@pare/contracts';
+import { type PhotoFormat, type Preset, REFERENCE_PHOTO_QUALITY } from '@pare/contracts';
 
 import type { SourceFacts } from '../eligibility';
 import { countPixels, isLosslessPng, planPhotoSize } from '../planning';
@@ -10,7 +10,6 @@ import { countPixels, isLosslessPng, planPhotoSize } from '../planning';
 const LOSSY_SOURCE_CURVE = { scale: 0.55, exponent: 0.75 };
 const PNG_SOURCE_CURVE = { scale: 0.42, exponent: 0.3 };
 
-const REFERENCE_QUALITY = 0.7;
 const LOG_SIZE_PER_QUALITY = 3;
 const FORMAT_FACTORS: Record<PhotoFormat, number> = { jpeg: 1, heic: 0.85 };
 /** Below 1, since a smaller picture has more detail in each pixel. */
@@ -21,7 +20,7 @@ const AUTO_QUALITY_PER_SCORE_POINT = 0.02;
 /** Auto ignores `photoQuality`. A score of 90 is taken to need the reference quality. */
 export function estimatePhotoQuality({ targetMode, targetValue, photoQuality }: Preset): number {
   return targetMode === 'auto'
-    ? REFERENCE_QUALITY + (targetValue - 90) * AUTO_QUALITY_PER_SCORE_POINT
+    ? REFERENCE_PHOTO_QUALITY + (targetValue - 90) * AUTO_QUALITY_PER_SCORE_POINT
     : photoQuality;
 }
 
@@ -42,6 +41,6 @@ export function estimatePhotoBytes(facts: SourceFacts, preset: Preset): number {
     ((pixelCount * bitsPerPixel) / 8) *
     pixelShare ** PIXEL_SHARE_EXPONENT *
     FORMAT_FACTORS[preset.photoFormat] *
-    Math.exp(LOG_SIZE_PER_QUALITY * (estimatePhotoQuality(preset) - REFERENCE_QUALITY))
+    Math.exp(LOG_SIZE_PER_QUALITY * (estimatePhotoQuality(preset) - REFERENCE_PHOTO_QUALITY))
   );
 }

@@ -15,6 +15,7 @@ import { createTimeSlicer } from '@pare/formats';
 
 import { isSameFingerprint } from '../ledger';
 import { inspectUri } from '../pipeline';
+import { countPixels } from '../planning';
 import type { DetailsLoader } from './details-loader';
 import type { IndexEntry } from './index-entry';
 import type { ItemTable } from './item-table';
@@ -47,7 +48,7 @@ export function createItemInspector(dependencies: InspectorDependencies): Inspec
   async function detectTransparency(uri: string, info: MediaInfo): Promise<TriState> {
     if (!('hasAlphaChannel' in info)) return 'unknown';
     if (!info.hasAlphaChannel) return 'no';
-    const pixelCount = info.displaySize.width * info.displaySize.height;
+    const pixelCount = countPixels(info.displaySize);
     if (info.type === 'video' || pixelCount > LIMITS.maxLosslessPngPixels) return 'unknown';
     return (await services.decoder.hasTransparentPixel(uri)) ? 'yes' : 'no';
   }

@@ -1,19 +1,14 @@
-import type { PixelSize } from '@pare/contracts';
+import { type PixelSize, shrinkToFit } from '@pare/contracts';
 
 export function countPixels(size: PixelSize): number {
   return size.width * size.height;
 }
 
 export function planPhotoSize(source: PixelSize, maxLongEdge: number | null): PixelSize {
-  const { width, height } = source;
-  if (maxLongEdge === null || Math.max(width, height) <= maxLongEdge) {
+  if (maxLongEdge === null) {
     return source;
   }
-  const scale = maxLongEdge / Math.max(width, height);
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
+  return shrinkToFit(source, { width: maxLongEdge, height: maxLongEdge });
 }
 
 /** 4:2:0 video needs even edges. An odd one is rounded down, so that the size is never raised. */

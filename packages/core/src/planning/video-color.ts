@@ -1,13 +1,11 @@
 import type { VideoColor, VideoInfo } from '@pare/contracts';
+import { HDR_TRANSFER_CODES, isSpecifiedCodePoint } from '@pare/formats';
 
 // ITU-T H.273 code points.
-const RESERVED = 0;
 const BT709 = 1;
-const UNSPECIFIED = 2;
 const BT601_PAL = 5;
 const BT601 = 6;
 const BT2020 = 9;
-const HDR_TRANSFERS = { pq: 16, hlg: 18 };
 
 const ENCODABLE_MATRICES = [BT709, BT601_PAL, BT601, BT2020];
 const MAX_STANDARD_DEFINITION_SHORT_EDGE = 576;
@@ -17,7 +15,7 @@ export function hasStandardColor(color: VideoColor): boolean {
 }
 
 function resolveCodePoint(codePoint: number, fallback: number): number {
-  return codePoint === UNSPECIFIED || codePoint === RESERVED ? fallback : codePoint;
+  return isSpecifiedCodePoint(codePoint) ? codePoint : fallback;
 }
 
 /**
@@ -31,7 +29,9 @@ export function planVideoColor({ color, hdrTransfer, displaySize }: VideoInfo): 
   const assumedMatrix = hdrTransfer ? BT2020 : sdrMatrix;
   return {
     primaries: resolveCodePoint(color.primaries, hdrTransfer ? BT2020 : BT709),
-    transfer: hdrTransfer ? HDR_TRANSFERS[hdrTransfer] : resolveCodePoint(color.transfer, BT709),
+    transfer: hdrTransfer
+      ? HDR_TRANSFER_CODES[hdrTransfer]
+      : resolveCodePoint(color.transfer, BT709),
     matrix: hasStandardColor(color) ? color.matrix : assumedMatrix,
     isFullRange: color.isFullRange,
   };

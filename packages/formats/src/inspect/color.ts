@@ -6,7 +6,7 @@ import { type Box, filterBoxes } from '../containers/boxes';
 
 // ITU-T H.273 code points.
 export const UNSPECIFIED = 2;
-export const TRANSFER = { pq: 16, hlg: 18 } as const;
+export const HDR_TRANSFER_CODES = { pq: 16, hlg: 18 } as const;
 const RESERVED = 0;
 
 export const UNSPECIFIED_COLOR: VideoColor = {
@@ -16,13 +16,13 @@ export const UNSPECIFIED_COLOR: VideoColor = {
   isFullRange: false,
 };
 
-export function isSpecified(codePoint: number): boolean {
+export function isSpecifiedCodePoint(codePoint: number): boolean {
   return codePoint !== UNSPECIFIED && codePoint !== RESERVED;
 }
 
 export function getHdrTransfer(transfer: number | undefined): HdrTransfer | null {
-  if (transfer === TRANSFER.pq) return 'pq';
-  return transfer === TRANSFER.hlg ? 'hlg' : null;
+  if (transfer === HDR_TRANSFER_CODES.pq) return 'pq';
+  return transfer === HDR_TRANSFER_CODES.hlg ? 'hlg' : null;
 }
 
 export function findColorBox(boxes: Box[], colorTypes: string[]): Uint8Array | undefined {
@@ -54,7 +54,7 @@ export function mergeColors(
   const candidates = isHdrOnlyInBitstream ? [bitstream, container] : [container, bitstream];
   const colors = candidates.filter((color) => color !== null);
   const selectCodePoint = (key: 'primaries' | 'transfer' | 'matrix'): number =>
-    colors.map((color) => color[key]).find(isSpecified) ?? UNSPECIFIED;
+    colors.map((color) => color[key]).find(isSpecifiedCodePoint) ?? UNSPECIFIED;
   return {
     primaries: selectCodePoint('primaries'),
     transfer: selectCodePoint('transfer'),

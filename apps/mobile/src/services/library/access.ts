@@ -1,5 +1,6 @@
 import {
   type Emitter,
+  hasLibraryAccess,
   type LibraryAccess,
   type LibraryEvent,
   type MediaLibrary,
@@ -16,10 +17,6 @@ const ANDROID_14 = 34;
 export const LOCATION_PERMISSION = 'android.permission.ACCESS_MEDIA_LOCATION';
 
 type AccessMethods = Pick<MediaLibrary, 'getAccess' | 'requestAccess' | 'manageLimitedSelection'>;
-
-export function hasAccess(access: LibraryAccess): boolean {
-  return access === 'granted' || access === 'limited';
-}
 
 function listAndroidPermissions(apiLevel: number): Permission[] {
   const permissions: Permission[] =
@@ -49,7 +46,7 @@ export function createAccessMethods(
   async function refreshAccess(): Promise<LibraryAccess> {
     const access = await readAccess();
     // On iOS, observing without access would show the permission prompt.
-    if (hasAccess(access)) await observeChanges();
+    if (hasLibraryAccess(access)) await observeChanges();
     if (access !== knownAccess) {
       knownAccess = access;
       events.emit({ type: 'access-changed', access });

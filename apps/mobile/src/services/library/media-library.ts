@@ -1,6 +1,7 @@
 import {
   APP_ALBUM_TITLE,
   createEmitter,
+  hasLibraryAccess,
   type LibraryAccess,
   type LibraryEvent,
   type MediaLibrary,
@@ -11,7 +12,7 @@ import type { AssetChanges } from '@pare/native-media';
 import { toCoordinates } from '../coordinates';
 import { createRunRegistry } from '../run-registry';
 import type { ServiceContext } from '../service-context';
-import { createAccessMethods, hasAccess } from './access';
+import { createAccessMethods } from './access';
 import { ensureAlbum, listAlbums } from './albums';
 import { lookUpAssets } from './asset-lookup';
 import { createAssetPager } from './asset-pager';
@@ -39,7 +40,8 @@ export function createMediaLibrary(context: ServiceContext): MediaLibrary {
   /** Without access, camera-roll prompts on iOS, and lists only the app's own files on Android. */
   async function requireAccess(): Promise<LibraryAccess> {
     const access = await accessMethods.getAccess();
-    if (!hasAccess(access)) throw new PareError('access-denied', `Library access is ${access}`);
+    if (!hasLibraryAccess(access))
+      throw new PareError('access-denied', `Library access is ${access}`);
     return access;
   }
 

@@ -8,7 +8,7 @@ import {
 } from '../../containers/boxes';
 import { applyOrientation, transposeSize } from '../../metadata/orientation';
 import { parseConfigBoxes } from '../codecs/parse-bitstream';
-import { findColorBox, findContainerColor, getHdrTransfer, isSpecified } from '../color';
+import { findColorBox, findContainerColor, getHdrTransfer, isSpecifiedCodePoint } from '../color';
 import { applyCleanAperture } from '../geometry';
 import type { HeifItem, HeifItems } from './heif-items';
 import { getImageColor } from './image-color';
@@ -61,7 +61,7 @@ export function describePrimaryPicture(primary: HeifItem, items: HeifItems): Par
     findBoxBody(properties, 'pixi')?.subarray(FULL_BOX_PREFIX_BYTES) ?? [];
   const iccProfile = findColorBox(properties, ['prof', 'rICC']);
   const containerColor = findContainerColor(properties);
-  const isTagged = iccProfile || (containerColor && isSpecified(containerColor.transfer));
+  const isTagged = iccProfile || (containerColor && isSpecifiedCodePoint(containerColor.transfer));
   // Samsung leaves the video encoder's defaults in the bitstream of an untagged sRGB photo.
   const isHdrOnlyInBitstream = !isTagged && getHdrTransfer(bitstream.color?.transfer) !== null;
   return {

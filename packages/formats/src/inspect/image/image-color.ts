@@ -1,6 +1,6 @@
 import type { ColorProfile, VideoColor } from '@pare/contracts';
 import { parseOptional } from '../../binary/format-errors';
-import { getHdrTransfer, isSpecified } from '../color';
+import { getHdrTransfer, isSpecifiedCodePoint } from '../color';
 import { type ImageColor, parseIccProfile } from './icc-profile';
 
 const PRIMARIES = { bt709: 1, displayP3: 12 };
@@ -17,8 +17,8 @@ interface ColorTags {
 }
 
 function classifyCodePoints({ primaries, transfer }: CodePoints): ColorProfile {
-  if (isSpecified(transfer) && !SRGB_TRANSFERS.includes(transfer)) return 'other';
-  if (!isSpecified(primaries) || primaries === PRIMARIES.bt709) return 'srgb';
+  if (isSpecifiedCodePoint(transfer) && !SRGB_TRANSFERS.includes(transfer)) return 'other';
+  if (!isSpecifiedCodePoint(primaries) || primaries === PRIMARIES.bt709) return 'srgb';
   return primaries === PRIMARIES.displayP3 ? 'display-p3' : 'other';
 }
 

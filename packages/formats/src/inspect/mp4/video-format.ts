@@ -5,7 +5,13 @@ import { parseOptional } from '../../binary/format-errors';
 import { type Box, filterBoxes, findBoxBody, FULL_BOX_PREFIX_BYTES } from '../../containers/boxes';
 import type { BitstreamInfo } from '../codecs/bitstream-info';
 import { parseConfigBoxes, SAMPLE_HEADER_BYTES } from '../codecs/parse-bitstream';
-import { findContainerColor, getHdrTransfer, isSpecified, mergeColors, TRANSFER } from '../color';
+import {
+  findContainerColor,
+  getHdrTransfer,
+  isSpecifiedCodePoint,
+  mergeColors,
+  HDR_TRANSFER_CODES,
+} from '../color';
 import {
   applyCleanAperture,
   getUprightAperture,
@@ -49,11 +55,11 @@ function findDolbyVisionBaseLayer(boxes: Box[]): number | null {
 function applyDolbyVisionColor(color: VideoColor, baseLayer: number | null): VideoColor {
   // Such a base layer decodes without an error, but in wrong colours, whatever its tags say.
   if (baseLayer === BASE_LAYER.incompatible) {
-    return { ...color, primaries: BT_2020, transfer: TRANSFER.pq, matrix: IPT_MATRIX };
+    return { ...color, primaries: BT_2020, transfer: HDR_TRANSFER_CODES.pq, matrix: IPT_MATRIX };
   }
-  if (baseLayer === null || baseLayer === BASE_LAYER.sdr || isSpecified(color.transfer))
+  if (baseLayer === null || baseLayer === BASE_LAYER.sdr || isSpecifiedCodePoint(color.transfer))
     return color;
-  const transfer = baseLayer === BASE_LAYER.hlg ? TRANSFER.hlg : TRANSFER.pq;
+  const transfer = baseLayer === BASE_LAYER.hlg ? HDR_TRANSFER_CODES.hlg : HDR_TRANSFER_CODES.pq;
   return { ...color, primaries: BT_2020, transfer, matrix: BT_2020 };
 }
 
