@@ -12,8 +12,6 @@ module.exports = {
   // Gives Reanimated and Worklets their JavaScript implementations.
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}'],
-  // The phone adapters run under Vitest, with the contract suite.
-  testPathIgnorePatterns: ['<rootDir>/src/services/'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/../../test/app/jest-setup.js'],
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],

@@ -4,7 +4,7 @@ import path from 'node:path';
 const LIVE_STILL_PATTERN = /\.(hei[cf]|jpe?g)$/i;
 const LIVE_VIDEO_PATTERN = /\.mov$/i;
 
-export interface BatchSource {
+interface BatchSource {
   /** As given on the command line. */
   givenPath: string;
   filePath: string;

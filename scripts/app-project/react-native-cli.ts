@@ -14,7 +14,7 @@ export interface ReleaseBundle {
 }
 
 export interface AutolinkingConfig {
-  project: { android: { applicationId: string } | null; ios: object | null };
+  project: { android: object | null; ios: object | null };
   dependencies: Record<
     string,
     { root: string; platforms: { ios: object | null; android: { sourceDir: string } | null } }

@@ -1,6 +1,6 @@
 import ts from 'typescript';
 
-export interface SpecMethod {
+interface SpecMethod {
   name: string;
   parameterNames: string[];
 }

@@ -3,7 +3,7 @@ import { type ErrorCode, PareError } from '@pare/contracts';
 import type { CallName, MemorySystem } from '../stand-ins';
 import { truncateMemoryFile } from '../stand-ins/media/memory-file';
 
-export interface Fault {
+interface Fault {
   name: CallName;
   code: ErrorCode;
   /** `after` lets the call take effect and then throws. */

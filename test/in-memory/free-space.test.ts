@@ -59,7 +59,7 @@ describe('the plan', () => {
     });
   });
 
-  it('spares favourites unless they are included', async () => {
+  it('excludes favourites unless they are included', async () => {
     const { app, library } = await launchApp();
     const favoriteId = library.addAsset({ isFavorite: true });
     const otherId = library.addAsset(CLIP);
@@ -76,7 +76,7 @@ describe('the plan', () => {
     expect((await createPlan(app, 150 * MB)).rounds).toEqual([smallIds, [largeId]]);
   });
 
-  it('follows a deletion in the library unasked', async () => {
+  it('follows a deletion in the library automatically', async () => {
     const { app, library } = await launchApp();
     const assetId = library.addAsset(CLIP);
     await app.engine.spacePlanner.load();
@@ -117,7 +117,7 @@ describe('a goal', () => {
     ]);
   });
 
-  it('moves on to the review unasked once the copies are saved', async () => {
+  it('moves on to the review automatically once the copies are saved', async () => {
     const { app, library } = await launchApp();
     library.addAsset(CLIP);
 

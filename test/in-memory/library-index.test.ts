@@ -169,7 +169,7 @@ describe('queries', () => {
 });
 
 describe('outside changes', () => {
-  it('follows an addition, an edit and a deletion unasked', async () => {
+  it('follows an addition, an edit and a deletion automatically', async () => {
     const { app, library } = await launchApp();
     const [editedId, deletedId] = library.addAssets(2, () => CLIP);
     await app.engine.libraryIndex.load();
@@ -220,7 +220,7 @@ describe('outside changes', () => {
       .toMatchObject({ assetIds: [selectedId] });
   });
 
-  it('forgets every asset when access is revoked', async () => {
+  it('removes every asset when access is revoked', async () => {
     const { app, library } = await launchApp();
     library.addAsset(PHOTO);
     await app.engine.libraryIndex.load();

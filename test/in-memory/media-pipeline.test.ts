@@ -189,7 +189,7 @@ describe('a run', () => {
     expect(system.disk.listWorkPaths()).toEqual([]);
   });
 
-  it('does not blame the output when the system interrupts the decoder', async () => {
+  it('does not reject the output when the system interrupts the decoder', async () => {
     system.intercept('decoder.sampleFrames', () =>
       Promise.reject(new PareError('interrupted', 'Background')),
     );

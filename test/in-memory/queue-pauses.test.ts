@@ -103,7 +103,7 @@ describe('access', () => {
     expect(app.getJobStates(queueId)).toEqual(['paused', 'queued']);
   });
 
-  test('follows a change that overtakes the query at launch', async () => {
+  test('follows a change that arrives during the query at launch', async () => {
     const { app, system, library } = await launchApp({ access: 'denied' });
     system.interceptOnce('library.getAccess', async (_call, proceed) => {
       const staleAnswer = await proceed();

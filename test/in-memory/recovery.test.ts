@@ -51,7 +51,7 @@ describe('a save that a crash interrupted', () => {
     expect(library.listSavedCopies()).toHaveLength(1);
   });
 
-  test('holds up no other job when limited access may hide its copy', async () => {
+  test('blocks no other job when limited access may hide its copy', async () => {
     const { app, system, library, queueId } = await launchAppKilledAtSave('after');
     library.setAccess('limited');
     system.intercept('library.findAssetsByToken', () => []);
@@ -119,7 +119,7 @@ describe('a job that crashes the app', () => {
     expect(errors).toEqual([null, null, 'repeated-crash', null]);
   });
 
-  test('is not blamed for a death in the background', async () => {
+  test('does not count a kill in the background', async () => {
     const { app, system, queueId } = await launchAppWithDraft();
     for (let crash = 0; crash < 2; crash += 1) await crashDuringEncoding(app, queueId);
     system.encoder.hold();
@@ -139,7 +139,7 @@ describe('a job that crashes the app', () => {
 });
 
 describe('launch', () => {
-  test('sweeps orphan files and keeps outputs', async () => {
+  test('removes orphan files and keeps outputs', async () => {
     const { app, system, library } = await launchApp();
     const job = await app.runJob(library.addAsset(CLIP), { autoSave: false });
     await system.services.files.write('orphan.mov', new Uint8Array(8));
@@ -177,7 +177,7 @@ describe('launch', () => {
 
 describe('an unreadable record', () => {
   test.each(['job/', 'saving-job/', 'queue/', 'queue-index/', 'settings/'])(
-    'under %s during a save is set aside and leads to no second copy',
+    'under %s during a save is quarantined and leads to no second copy',
     async (prefix) => {
       const { app, system, library, assetIds, queueId } = await launchAppKilledAtSave('after');
       const [key] = await system.services.store.listKeys(prefix);

@@ -16,7 +16,7 @@ import { measureEstimates } from './measure-estimates';
 
 const PRESET = { ...BUILT_IN_PRESETS.balanced, allowSdrCopy: true };
 
-/** Rejects with the first thing that is wrong. */
+/** Rejects with the first failed check. */
 async function checkEntry(
   sandbox: Sandbox,
   engine: Engine,

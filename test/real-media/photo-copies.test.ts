@@ -82,7 +82,7 @@ describe('date and location', () => {
 
 describe('picture', () => {
   it.each(['heic', 'jpeg'] as const)(
-    'field case: a letter F in all eight Exif orientations looks like its source as %s',
+    'field case: each of the 8 Exif orientations gives an upright %s copy',
     async (photoFormat) => {
       const sourcePaths = await Promise.all(
         [1, 2, 3, 4, 5, 6, 7, 8].map((orientation) =>

@@ -132,7 +132,7 @@ describe('date and location', () => {
     expect(await readVideoTags(outputPath)).toMatchObject({ latitude: -33.86, longitude: -70.65 });
   });
 
-  it("field case: a clip shot in 2019 keeps that date in the file and the library, and its name's stem", async () => {
+  it("field case: the copy of a 2019 clip has its source's file date, library date and name stem", async () => {
     const capturedAt = '2019-05-04T08:00:00Z';
     const sourcePath = await createVideo(
       { outputArguments: ['-metadata', `creation_time=${capturedAt}`] },

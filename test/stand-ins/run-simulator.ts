@@ -2,7 +2,7 @@ import { createEmitter, type ErrorCode, PareError, type RunProgress } from '@par
 import type { Disk } from './disk';
 import { type MemoryFile, truncateMemoryFile } from './media/memory-file';
 
-export interface Run<Request> {
+interface Run<Request> {
   request: Request;
   /** Of the source. */
   contentId: number;

@@ -4,7 +4,7 @@ import { execa } from 'execa';
 
 const REPORTED_LINE_COUNT = 3;
 
-export interface ProgramOptions {
+interface ProgramOptions {
   signal?: AbortSignal;
   /** Consumes the standard output, which is never buffered. */
   readOutput?: (stdout: Readable) => Promise<void>;

@@ -7,7 +7,7 @@ export const ERROR_CODES = [
   'download-failed',
   'not-enough-space',
   'cancelled',
-  // The system took the codec away, as iOS does in the background. A pause, not a failure.
+  // The system reclaimed the codec, as iOS does in the background. A pause, not a failure.
   'interrupted',
   'empty-file',
   'truncated-file',

@@ -7,7 +7,7 @@ import type { HybridObject } from 'react-native-nitro-modules';
 export type PlaneFormat = 'luma' | 'rgba';
 
 /**
- * An output bitmap and the place of the picture in it. Build it with `createViewport`.
+ * An output bitmap and the position of the picture in it. Build it with `createViewport`.
  *
  * The point (u, v) of the picture, from (0, 0) at its top left to (1, 1), is drawn at the pixel
  * (a·u + c·v + tx, b·u + d·v + ty), with an anti-aliasing filter. A photo is taken as stored,

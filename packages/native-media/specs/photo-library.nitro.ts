@@ -51,8 +51,8 @@ export interface AssetRecord {
   representsBurst: boolean;
   capturedAtMs?: number;
   /**
-   * The time of the last edit on iOS, the file's modification time on Android. Favouriting, album
-   * changes and cloud offload leave it as it is.
+   * The time of the last edit on iOS, the file's modification time on Android. Unaffected by the
+   * favourite mark, albums and cloud offload.
    */
   editedAtMs?: number;
   /** Never on Android, whose library keeps the location only in the file. */

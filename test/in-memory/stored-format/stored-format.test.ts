@@ -27,7 +27,7 @@ async function openSnapshot({ nowMs, assets, workFiles, records }) {
 }
 
 describe.each(Object.entries(SNAPSHOTS))('%s', (_path, snapshot) => {
-  test('has no record that is set aside', async () => {
+  test('has no record that is quarantined', async () => {
     const app = await openSnapshot(snapshot);
 
     expect(app.engine.log.getEntries().map(({ event }) => event)).toContain('job-failed');

@@ -46,7 +46,7 @@ export interface QueueService extends Subscribable {
   getQueue(queueId: string): Queue | undefined;
   getQueueSummary(queueId: string): QueueSummary | undefined;
   /**
-   * The queue's jobs, with the encoded ones that need a look first. The array changes when a job
+   * The queue's jobs, with the encoded ones that need a comparison first. The array changes when a job
    * does, not on progress. The first call for an earlier queue starts `loadQueue`.
    */
   getQueueJobs(queueId: string): readonly Job[];

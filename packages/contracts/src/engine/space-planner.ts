@@ -6,7 +6,7 @@ import type { Subscribable } from '../subscription';
 export interface SpaceUsage {
   /** On this device: cloud-only items are not counted. */
   bytes: number;
-  /** What compressing could free, favourites spared. */
+  /** What compressing could free, excluding favourites. */
   savingBytes: number;
   /** What including favourites would add to `savingBytes`. */
   favoriteSavingBytes: number;
@@ -92,6 +92,6 @@ export interface SpacePlanner extends Subscribable {
   startGoal(request: SpaceRequest): Promise<boolean>;
   /** `false` if the round would be empty, or the previous one is still compressing. */
   startNextRound(): Promise<boolean>;
-  /** Forgets the goal and cancels its unfinished jobs. Copies and originals stay. */
+  /** Removes the goal and cancels its unfinished jobs. Copies and originals stay. */
   endGoal(): Promise<void>;
 }

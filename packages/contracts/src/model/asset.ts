@@ -46,7 +46,7 @@ export interface Album {
   assetCount: number;
 }
 
-/** Changes when the content does. Favouriting and cloud offload leave it as it is. */
+/** Changes with the content, but not with the favourite mark or a cloud offload. */
 export interface Fingerprint {
   /** In ascending order. */
   resourceBytes: number[];
@@ -63,7 +63,7 @@ export interface AssetAttributes {
   /** `unknown` where the system hides locations from the app. */
   location: GeoLocation | null | 'unknown';
   isFavorite: boolean;
-  /** User albums; `unknown` under limited access. Empty on Android, where an album is a folder. */
+  /** User albums; `unknown` under limited access. Empty on Android, where an album is a directory. */
   albumIds: string[] | 'unknown';
 }
 

@@ -19,10 +19,10 @@ export const DELETION_INTENTS_FORMAT = {
   schema: v.array(deletionIntentSchema),
 };
 
-/** `null` when the request was not made or threw, or the app died before the answer arrived. */
+/** `null` when the request was not made or threw, or the process ended before the answer. */
 export type PromptAnswer = Awaited<ReturnType<MediaLibrary['requestDeletion']>> | null;
 
-/** `null` while it cannot be told, which keeps the intent open. */
+/** `null` while the result is unknown, which keeps the intent open. */
 export function getDeletionResult(answer: PromptAnswer, presence: Presence): DeletionResult | null {
   if (presence === 'missing') return 'deleted';
   if (answer === 'declined') return 'declined';

@@ -120,7 +120,7 @@ export class OriginalDeleter {
     return outcomes;
   }
 
-  /** Resolves with the outcomes that could be told, by job id. */
+  /** Resolves with the known outcomes, by job id. */
   private async recordResults(
     intents: DeletionIntent[],
     answer: PromptAnswer,

@@ -22,7 +22,7 @@ function createRandomId(): string {
   return createUuid({ random: new Uint8Array(16).map(() => Math.random() * 256) });
 }
 
-/** Resolves once the previous launch's intents are settled and its orphan files are swept. */
+/** Resolves once the previous launch's intents are settled and its orphan files are removed. */
 export async function createEngine(
   services: Services,
   { now = Date.now, createId = createRandomId }: EngineOptions = {},

@@ -6,7 +6,7 @@ import type { EngineContext } from './context';
 
 const FILES_PER_BATCH = 100;
 
-/** Never rejects: a file that cannot be removed now is swept at the next launch. */
+/** Never rejects: the next launch removes a file that cannot be removed now. */
 export async function removeWorkFile(
   { services, log }: Pick<EngineContext, 'services' | 'log'>,
   workPath: string | null,

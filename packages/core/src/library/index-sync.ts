@@ -37,7 +37,7 @@ interface SyncDependencies {
 }
 
 /** Keeps the table in step with the library: the listing first, then the details. */
-export interface IndexSync {
+interface IndexSync {
   getState(): Pick<LibraryStatus, 'phase' | 'error'>;
   /** Aborts when access changes or the index is disposed. */
   getSignal(): CancellationSignal;

@@ -30,7 +30,7 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
   let totalBytes = 0;
   let revision = 0;
 
-  function forgetDetails(entry: IndexEntry): void {
+  function unindexDetails(entry: IndexEntry): void {
     const { details } = entry.item;
     if (!details) return;
     detailedCount--;
@@ -54,7 +54,7 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
         previous.listingId = listingId;
         const { modifiedAtMs, displayDateMs } = previous.item.asset;
         if (modifiedAtMs === asset.modifiedAtMs && displayDateMs === asset.displayDateMs) return;
-        forgetDetails(previous);
+        unindexDetails(previous);
         hasReplacedEntries = true;
       }
       // A modified asset gets a new entry, which makes answers about the old one recognisably stale.
@@ -77,7 +77,7 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
       if (removedEntries.length === 0) return;
       for (const entry of removedEntries) {
         entryById.delete(entry.id);
-        forgetDetails(entry);
+        unindexDetails(entry);
       }
       sortedEntries = sortedEntries.filter((entry) => !isRemoved(entry));
       revision++;
@@ -101,7 +101,7 @@ export function createItemTable(copies: CopyRegistry): ItemTable {
         flags: decodeFlags(encodeFlags(flags)),
       };
       if (entry.item.details && isShallowEqual(entry.item.details, details)) return false;
-      forgetDetails(entry);
+      unindexDetails(entry);
       entry.item = { asset, details, inspection };
       detailedCount++;
       totalBytes += bytes;

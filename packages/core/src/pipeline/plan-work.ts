@@ -114,7 +114,7 @@ export async function planWork(
   if (info.type !== 'video' && info.type !== 'image') {
     return { status: 'skipped', reason: headerReason ?? 'unsupported-format' };
   }
-  // Only `already-smaller` can still give way, to a reason that takes decoding to find.
+  // Only `already-smaller` can still be superseded, by a reason that requires decoding.
   if (headerReason !== null && headerReason !== 'already-smaller') {
     return { status: 'skipped', reason: headerReason };
   }

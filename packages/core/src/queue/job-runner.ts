@@ -8,7 +8,7 @@ import { RUNNING_STATES } from './job-transitions';
 import type { QueueModel } from './queue-model';
 import { PAUSED_BY_USER } from './queue-status';
 
-/** The system keeps taking the codec although the app is in front, as during a video call. */
+/** The system keeps reclaiming the codec from an app in the foreground, as during a video call. */
 const MAX_CONSECUTIVE_INTERRUPTIONS = 3;
 
 /** Holds the one run in progress, and decides what becomes of its job when it rejects. */

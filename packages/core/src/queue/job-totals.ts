@@ -17,7 +17,6 @@ export class JobTotals {
   failedSaveCount = 0;
   sourceBytes = 0;
   remainingSourceBytes = 0;
-  unsavedOutputBytes = 0;
   savedBytes = 0;
 
   addJob(job: Job): void {

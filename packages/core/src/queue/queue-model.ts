@@ -70,7 +70,7 @@ export class QueueModel {
     this.replaceDisplayedJob(previousJob, record.job);
   }
 
-  /** In queue order, but with the copies that need a look first. */
+  /** In queue order, but with the copies that need a comparison first. */
   listJobs(): readonly Job[] {
     if (!this.displayedJobs) {
       const jobsToCompare: Job[] = [];

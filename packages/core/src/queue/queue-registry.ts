@@ -124,7 +124,7 @@ export class QueueRegistry {
     this.notifySubscribers();
   }
 
-  /** Subscribers hear once of all the changes that are made in one synchronous step. */
+  /** Emits once for all the changes that are made in one synchronous step. */
   notifySubscribers(): void {
     if (this.isNotificationScheduled) return;
     this.isNotificationScheduled = true;

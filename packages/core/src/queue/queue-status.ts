@@ -6,7 +6,7 @@ export const RUNNING: QueueStatus = { state: 'running', pauseReason: null };
 export const PAUSED_BY_USER: QueueStatus = { state: 'paused', pauseReason: 'user' };
 export const FINISHED: QueueStatus = { state: 'finished', pauseReason: null };
 
-export interface QueueConditions {
+interface QueueConditions {
   hasPendingJobs: boolean;
   isSaving: boolean;
   hasAccess: boolean;

@@ -15,10 +15,13 @@ function countCrash({ log }: EngineContext, registry: QueueRegistry, job: Job): 
   log.recordEvent('job-crashed', { state: job.state, mediaKind: job.mediaKind, crashCount });
   return crashCount < MAX_CONSECUTIVE_CRASHES
     ? null
-    : new PareError('repeated-crash', `The app died ${crashCount} times in a row during this job`);
+    : new PareError(
+        'repeated-crash',
+        `The app crashed ${crashCount} consecutive times in this job`,
+      );
 }
 
-/** Settles intents, then requeues, then sweeps. Runs before any other use of a work file. */
+/** Settles intents, requeues jobs, then removes orphan files, before any work file is used. */
 export async function recoverQueues(
   context: EngineContext,
   registry: QueueRegistry,

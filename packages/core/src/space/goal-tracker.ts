@@ -16,7 +16,7 @@ interface GoalTrackerDependencies {
 }
 
 /** Stores the goal, and derives its progress from the queue and the ledger. */
-export interface GoalTracker {
+interface GoalTracker {
   /** Reads the stored goal, once, and brings its progress up to date. */
   load(): Promise<void>;
   getRecord(): GoalRecord | null;

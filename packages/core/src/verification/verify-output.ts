@@ -31,7 +31,7 @@ type Verification =
   | { status: 'verified'; outputInfo: VideoInfo | ImageInfo }
   | { status: 'rejected'; mismatches: PropertyMismatch[] };
 
-/** Verdicts on the file. Any other error says nothing about it, and is the caller's to handle. */
+/** These mean that the file is invalid. Any other error is rethrown. */
 const UNREADABLE_FILE_CODES: ErrorCode[] = [
   'empty-file',
   'truncated-file',
@@ -110,7 +110,7 @@ async function readAndCompare(
     : { status: 'verified', outputInfo };
 }
 
-/** Reads the output and holds it against the plan: its header, its sound, then its picture. */
+/** Reads the output and compares it with the plan: its header, its sound, then its picture. */
 export async function verifyOutput(
   services: ReadServices,
   request: VerificationRequest,

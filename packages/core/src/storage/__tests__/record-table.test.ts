@@ -44,7 +44,7 @@ test.each([
   ['fails validation', '{"version":3,"value":{"durationMs":"1"}}'],
   ['makes a migration throw', '{"version":1,"value":null}'],
   ['is from a later version', '{"version":4,"value":{"durationMs":1}}'],
-])('sets aside and logs a record that %s, and reads the rest', async (_description, text) => {
+])('quarantines and logs a record that %s, and reads the rest', async (_description, text) => {
   const { table, store, log } = createTable({ 'clip/bad': text });
   const storedValue = await store.get('clip/bad');
   await table.set('good', { durationMs: 5 });
@@ -56,13 +56,13 @@ test.each([
   expect(log.recordEvent).toHaveBeenCalledWith('record-unreadable', { table: 'clip' });
 });
 
-test('does not overwrite a record that was set aside earlier', async () => {
+test('does not overwrite a record that was quarantined earlier', async () => {
   const { table, store } = createTable({ 'clip/a': 'second', 'unreadable/clip/a/0': '"first"' });
   await table.get('a');
   expect(await store.getMany(await store.listKeys('unreadable/'))).toEqual(['first', 'second']);
 });
 
-test('leaves an unreadable record in place while it cannot be set aside', async () => {
+test('leaves an unreadable record in place while it cannot be quarantined', async () => {
   const { table, store, entries } = createTable({ 'clip/a': 'text' });
   vi.spyOn(store, 'set').mockRejectedValue(new Error('The disk is full'));
 

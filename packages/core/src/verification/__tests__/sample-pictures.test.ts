@@ -7,11 +7,12 @@ import { findVideoFault } from '../sample-pictures';
 /** The colour at a position from 0 to 1 in a frame of a 30 fps clip. */
 type Scene = (x: number, y: number, frameIndex: number) => number[];
 
-const daylightScene: Scene = (x, y, frameIndex) => {
+const getDaylightColor: Scene = (x, y, frameIndex) => {
   const wave = 30 * Math.sin(9 * x + 4 * y + frameIndex / 25);
   return [70 + 140 * x + wave, 50 + 150 * y + wave, 40 + 60 * x * y + wave];
 };
-const nightScene: Scene = (...position) => daylightScene(...position).map((level) => level / 8);
+const getNightColor: Scene = (...position) =>
+  getDaylightColor(...position).map((level) => level / 8);
 
 async function compareScenes(source: Scene, output: Scene, durationSec = 20) {
   const requests: SampleRequest[] = [];
@@ -46,15 +47,15 @@ function mapColors(scene: Scene, mapColor: (color: number[]) => number[]): Scene
 
 describe('findVideoFault', () => {
   describe.each([
-    ['daylight', daylightScene],
-    ['night', nightScene],
+    ['daylight', getDaylightColor],
+    ['night', getNightColor],
   ])('in a %s scene', (_sceneTitle, scene) => {
     it('accepts a noisy copy', async () => {
-      const noisy: Scene = (x, y, frameIndex) =>
+      const getNoisyColor: Scene = (x, y, frameIndex) =>
         scene(x, y, frameIndex).map(
           (level, channel) => level + 10 * Math.sin(977 * x * y + 311 * x + frameIndex + channel),
         );
-      expect((await compareScenes(scene, noisy)).fault).toBeNull();
+      expect((await compareScenes(scene, getNoisyColor)).fault).toBeNull();
     });
 
     it.each<[string, Scene]>([
@@ -83,7 +84,7 @@ describe('findVideoFault', () => {
 
   it('rejects a frozen copy of a scene in which little moves', async () => {
     const source: Scene = (x, y, frameIndex) =>
-      daylightScene(x, y, x < 0.2 && y < 0.2 ? frameIndex : 0);
+      getDaylightColor(x, y, x < 0.2 && y < 0.2 ? frameIndex : 0);
     const { fault } = await compareScenes(source, (x, y, frameIndex) =>
       source(x, y, Math.min(frameIndex, 300)),
     );
@@ -91,15 +92,15 @@ describe('findVideoFault', () => {
   });
 
   it('rejects limited-range levels that are tagged as full range', async () => {
-    const output = mapColors(daylightScene, (color) =>
+    const output = mapColors(getDaylightColor, (color) =>
       color.map((level) => 16 + (level * 219) / 255),
     );
-    expect((await compareScenes(daylightScene, output)).fault).toContain('levels');
+    expect((await compareScenes(getDaylightColor, output)).fault).toContain('levels');
   });
 
   it('accepts a copy that is one frame late at a cut', async () => {
     const source: Scene = (x, y, frameIndex) =>
-      (frameIndex < 300 ? daylightScene : nightScene)(x, y, frameIndex);
+      (frameIndex < 300 ? getDaylightColor : getNightColor)(x, y, frameIndex);
     const { fault } = await compareScenes(source, (x, y, frameIndex) =>
       source(x, y, frameIndex - 1),
     );
@@ -113,7 +114,7 @@ describe('findVideoFault', () => {
   ])(
     'samples %d s at %d times, and the source at the times of those frames',
     async (durationSec, sampleCount) => {
-      const { requests } = await compareScenes(nightScene, nightScene, durationSec);
+      const { requests } = await compareScenes(getNightColor, getNightColor, durationSec);
       expect(
         requests.map(({ uri, timesSec }) => [
           uri,

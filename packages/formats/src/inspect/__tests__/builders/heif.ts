@@ -9,7 +9,7 @@ import {
   toInt8,
 } from './bytes';
 
-export interface ItemOptions {
+interface ItemOptions {
   type?: string;
   data?: Uint8Array;
   properties?: Uint8Array[];
