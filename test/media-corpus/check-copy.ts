@@ -113,7 +113,7 @@ async function checkPhotoCopy(entry: ManifestEntry, paths: CopyPaths) {
   checkCaptureTags(entry, await readPhotoTags(copyPath));
 }
 
-/** Judges a saved copy with ffprobe, FFmpeg, sharp, libheif and exif-reader alone. */
+/** Judges a saved copy with ffprobe, FFmpeg, sharp, libheif and ExifReader alone. */
 export function checkCopy(entry: ManifestEntry, paths: CopyPaths, job: Job, preset: Preset) {
   return entry.kind === 'video'
     ? checkVideoCopy(entry, paths, job, preset)

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import readExif from 'exif-reader';
+import ExifReader from 'exifreader';
 import sharp, { type Metadata } from 'sharp';
 
 import { probeVideo } from './read-video';
@@ -11,15 +11,7 @@ export interface CaptureTags {
   longitude: number | null;
 }
 
-function toSignedDegrees(parts: number[] | undefined, reference: string | undefined) {
-  if (!parts) {
-    return null;
-  }
-  const [degrees, minutes, seconds] = parts;
-  return (
-    (degrees + minutes / 60 + seconds / 3600) * (reference === 'S' || reference === 'W' ? -1 : 1)
-  );
-}
+const EXIF_PREFIX = Buffer.from('Exif\0\0');
 
 /** Older PNG writers put Exif into a text chunk, as hexadecimal under a name and a length. */
 function findExifBlock({ exif, comments }: Metadata) {
@@ -27,19 +19,27 @@ function findExifBlock({ exif, comments }: Metadata) {
   return exif ?? (text ? Buffer.from(text.split('\n').slice(3).join(''), 'hex') : undefined);
 }
 
-/** Read by sharp and exif-reader, which share no code with Pare's own inspection. */
+/** ExifReader expects the block to start at its TIFF header. */
+function parseExifBlock(block: Buffer) {
+  const headerOffset = block.indexOf(EXIF_PREFIX) === 0 ? EXIF_PREFIX.length : 0;
+  return ExifReader.load(block.subarray(headerOffset), { expanded: true });
+}
+
+/** Read by sharp and ExifReader, which share no code with Pare's own inspection. */
 export async function readPhotoTags(filePath: string): Promise<CaptureTags> {
   const metadata = await sharp(await readFile(filePath)).metadata();
   const exif = findExifBlock(metadata);
   const xmpTime = metadata.xmp?.toString().match(/DateCreated(?:>|=")([^<"]+)/)?.[1] ?? null;
-  const tags = exif && readExif(exif);
-  // exif-reader returns the local time as if it were UTC.
-  const localTime = tags?.Photo?.DateTimeOriginal?.toISOString().slice(0, 19);
-  const gps = tags?.GPSInfo;
+  const tags = exif && parseExifBlock(exif);
+  const localTime = tags?.exif?.DateTimeOriginal?.description.replace(
+    /^(\d+):(\d+):(\d+) /,
+    '$1-$2-$3T',
+  );
+  const offset = tags?.exif?.OffsetTimeOriginal?.description ?? '';
   return {
-    capturedAt: localTime ? localTime + (tags?.Photo?.OffsetTimeOriginal ?? '') : xmpTime,
-    latitude: toSignedDegrees(gps?.GPSLatitude, gps?.GPSLatitudeRef),
-    longitude: toSignedDegrees(gps?.GPSLongitude, gps?.GPSLongitudeRef),
+    capturedAt: localTime ? localTime + offset : xmpTime,
+    latitude: tags?.gps?.Latitude ?? null,
+    longitude: tags?.gps?.Longitude ?? null,
   };
 }
 

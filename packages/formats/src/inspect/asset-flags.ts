@@ -4,7 +4,7 @@ function toTriState(value: boolean | undefined): TriState {
   return value ? 'yes' : 'no';
 }
 
-/** The flags that a file's content establishes. A library can know more, such as a RAW half. */
+/** The flags that a file's content establishes. A library can know more, such as a paired RAW. */
 export function getAssetFlags(info: MediaInfo): AssetFlags {
   const video = info.type === 'video' ? info : undefined;
   const image = info.type === 'image' ? info : undefined;
