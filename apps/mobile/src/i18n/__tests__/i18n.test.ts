@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 import { applyLocales } from '..';
 import { selectLanguage } from '../language';
 import { resources } from '../resources';
@@ -24,6 +25,20 @@ describe('translations', () => {
     await applyLocales(['de-DE']);
 
     expect(t('itemCount', { count: 2418 })).toBe('2.418 items');
+  });
+
+  it.each([
+    ['android', '2 originals moved to Trash.'],
+    ['ios', '2 originals moved to Recently Deleted.'],
+  ])('name the recently-deleted area as %s does', async (platform, expectedText) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    await applyLocales(['en-US']);
+
+    expect(t('review:outcomes.deleted', { count: 2 })).toBe(expectedText);
+  });
+
+  it('never name a mobile platform', () => {
+    expect(JSON.stringify(resources)).not.toMatch(/Android|iOS/);
   });
 
   it('insert a file name as plain text', async () => {

@@ -14,7 +14,9 @@ import { runAction } from '../../stores/toast-store';
 import { formatDate } from '../../utils/format';
 
 function LogRow({ entry }: { entry: LogEntry }): ReactElement {
-  const fields = Object.entries(entry.fields).map(([name, value]) => `${name}: ${value}`);
+  const fields = Object.entries(entry.fields)
+    .filter(([, value]) => value !== null)
+    .map(([name, value]) => `${name}: ${value}`);
   return (
     <View accessible style={styles.row}>
       <AppText variant="control">{entry.event}</AppText>

@@ -34,4 +34,13 @@ describe('AboutScreen', () => {
     expect(await screen.findByText('Copy verified')).toBeOnTheScreen();
     expect(engine.queues.getQueues()).toEqual([]);
   });
+
+  it('says in Help where deleted originals go', async () => {
+    await renderApp(createMemorySystem());
+    await openTab('Settings');
+
+    await pressButton('Help');
+
+    expect(screen.getByText(/^To Recently Deleted .* 30 days. With cloud/)).toBeOnTheScreen();
+  });
 });
