@@ -1,6 +1,12 @@
 import { radius, sizes, spacing } from '@pare/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,12 +35,15 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   // The library reads a duration of 0 as "use the default".
   const durationMs = useReducedMotion() ? 1 : 240;
   return (
     <Modal
       aria-label={title}
       isVisible={isVisible}
+      deviceWidth={width}
+      deviceHeight={height}
       customBackdrop={
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       }

@@ -1,6 +1,7 @@
 import { radius, sizes, spacing, textStyles } from '@pare/design-tokens';
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 
@@ -12,6 +13,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="captionStrong" color="muted">
@@ -25,7 +27,7 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
         style={[styles.input, error !== undefined && styles.invalidInput]}
       />
       {error !== undefined && (
-        <AppText role="alert" variant="caption" color="danger">
+        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
           {error}
         </AppText>
       )}

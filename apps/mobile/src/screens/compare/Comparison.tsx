@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { MediaLayout } from '../../components/MediaLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { type ComparedItem, getWarning } from './compared-item';
 import { CompareHeader } from './CompareHeader';
-import { CompareLayout } from './CompareLayout';
 import { CopyWarning } from './CopyWarning';
 import { useMediaFiles } from './media/use-media-files';
 import { PlaybackControls } from './playback/PlaybackControls';
@@ -65,7 +65,7 @@ export function Comparison({ item, isDecided, footer }: ComparisonProps): ReactE
   }
 
   return (
-    <CompareLayout
+    <MediaLayout
       header={<CompareHeader item={item} isDecided={isDecided} />}
       stage={
         <View testID="compare-stage" onLayout={measureStage} style={StyleSheet.absoluteFill}>
@@ -87,6 +87,6 @@ export function Comparison({ item, isDecided, footer }: ComparisonProps): ReactE
         </>
       )}
       <SummaryCard item={item} />
-    </CompareLayout>
+    </MediaLayout>
   );
 }

@@ -4,9 +4,9 @@ import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
-import { FooterCard } from '../../components/FooterCard';
 import { HeaderCard } from '../../components/HeaderCard';
 import { IconButton } from '../../components/IconButton';
+import { MediaLayout } from '../../components/MediaLayout';
 import { pageStyles, Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { setAssetsSelected, useIsSelected } from '../../stores/selection-store';
@@ -41,95 +41,99 @@ export function AssetViewerScreen({ navigation, route }: ScreenProps<'AssetViewe
     pagerRef.current?.scrollToIndex({ index, animated: false });
   }
 
-  return (
-    <Screen>
-      {!isExpanded && (
-        <HeaderCard
-          trailing={
-            <IconButton
-              icon={canZoom ? 'magnify-plus-outline' : 'fullscreen'}
-              label={t(canZoom ? 'viewer.zoom' : 'viewer.hideControls')}
-              onPress={expandStage}
-            />
-          }
-          title={
-            state
-              ? formatFileName(state.item.details?.fileName ?? t('viewer.loading'))
-              : t('viewer.missing')
-          }
-          subtitle={state ? formatDate(state.item.asset.displayDateMs, 'dateTime') : undefined}
+  const header = (
+    <HeaderCard
+      trailing={
+        <IconButton
+          icon={canZoom ? 'magnify-plus-outline' : 'fullscreen'}
+          label={t(canZoom ? 'viewer.zoom' : 'viewer.hideControls')}
+          onPress={expandStage}
         />
+      }
+      title={
+        state
+          ? formatFileName(state.item.details?.fileName ?? t('viewer.loading'))
+          : t('viewer.missing')
+      }
+      subtitle={state ? formatDate(state.item.asset.displayDateMs, 'dateTime') : undefined}
+    />
+  );
+
+  const stage = (
+    <View
+      testID="viewer-stage"
+      onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}
+      style={StyleSheet.absoluteFill}
+    >
+      {pageSize.width > 0 && (
+        <ViewerStage
+          size={pageSize}
+          photo={canZoom ? state.item.asset : null}
+          isZoomed={isZoomed}
+          onZoomStart={expandStage}
+        >
+          <ViewerPager
+            ref={pagerRef}
+            assetIds={assetIds}
+            pageIndex={pageIndex}
+            pageSize={pageSize}
+            isDisabled={isZoomed}
+            onPageChange={setPageIndex}
+          />
+        </ViewerStage>
       )}
-      <View
-        testID="viewer-stage"
-        onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}
-        style={styles.stage}
-      >
-        {pageSize.width > 0 && (
-          <ViewerStage
-            size={pageSize}
-            photo={canZoom ? state.item.asset : null}
-            isZoomed={isZoomed}
-            onZoomStart={expandStage}
-          >
-            <ViewerPager
-              ref={pagerRef}
-              assetIds={assetIds}
-              pageIndex={pageIndex}
-              pageSize={pageSize}
-              isDisabled={isZoomed}
-              onPageChange={setPageIndex}
-            />
-          </ViewerStage>
-        )}
-        {isExpanded && (
-          <View style={styles.collapseButton}>
-            <IconButton
-              isFilled
-              icon="fullscreen-exit"
-              label={t('viewer.showControls')}
-              onPress={() => setIsExpanded(false)}
-            />
-          </View>
+      {isExpanded && (
+        <View style={styles.collapseButton}>
+          <IconButton
+            isFilled
+            icon="fullscreen-exit"
+            label={t('viewer.showControls')}
+            onPress={() => setIsExpanded(false)}
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  const footer = (
+    <View style={styles.actions}>
+      <IconButton
+        isFilled
+        icon="chevron-left"
+        label={t('viewer.previous')}
+        isDisabled={pageIndex === 0}
+        onPress={() => showPage(pageIndex - 1)}
+      />
+      <View style={pageStyles.fill}>
+        {canSelect && (
+          <AppButton
+            variant={isSelected ? 'secondary' : 'primary'}
+            label={t(isSelected ? 'viewer.deselect' : 'viewer.select')}
+            isDisabled={state === null}
+            onPress={() => setAssetsSelected([assetId], !isSelected)}
+          />
         )}
       </View>
-      {!isExpanded && (
-        <FooterCard>
-          {state && <ViewerDetails {...state} />}
-          <View style={styles.actions}>
-            <IconButton
-              isFilled
-              icon="chevron-left"
-              label={t('viewer.previous')}
-              isDisabled={pageIndex === 0}
-              onPress={() => showPage(pageIndex - 1)}
-            />
-            <View style={pageStyles.fill}>
-              {canSelect && (
-                <AppButton
-                  variant={isSelected ? 'secondary' : 'primary'}
-                  label={t(isSelected ? 'viewer.deselect' : 'viewer.select')}
-                  isDisabled={state === null}
-                  onPress={() => setAssetsSelected([assetId], !isSelected)}
-                />
-              )}
-            </View>
-            <IconButton
-              isFilled
-              icon="chevron-right"
-              label={t('viewer.next')}
-              isDisabled={pageIndex === lastIndex}
-              onPress={() => showPage(pageIndex + 1)}
-            />
-          </View>
-        </FooterCard>
-      )}
+      <IconButton
+        isFilled
+        icon="chevron-right"
+        label={t('viewer.next')}
+        isDisabled={pageIndex === lastIndex}
+        onPress={() => showPage(pageIndex + 1)}
+      />
+    </View>
+  );
+
+  return (
+    <Screen>
+      <MediaLayout header={header} stage={stage} footer={footer} isExpanded={isExpanded}>
+        {state && <ViewerDetails {...state} />}
+      </MediaLayout>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, marginVertical: spacing.md },
-  collapseButton: { position: 'absolute', top: 0, right: spacing.xl },
+  collapseButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -16,6 +16,7 @@ import { DayHeader, StickyDayHeader, useDayHeaderHeight } from './DayHeader';
 import { createGridLayout, type GridLayout, type GridRow } from './grid-layout';
 import { Scrubber } from './Scrubber';
 import { useOpenViewer } from '../../hooks/use-open-viewer';
+import { useScrollAnchor } from './use-scroll-anchor';
 import { useVisibleItemLoader } from './use-visible-item-loader';
 
 const MIN_SCREEN_COUNT_FOR_SCRUBBER = 3;
@@ -60,6 +61,9 @@ export function LibraryGrid({
   );
   const viewport = { layout, height, scrollStore };
   const openViewer = useOpenViewer(view.assetIds);
+  const scrollToOffset = (offset: number): void =>
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  const restoreAnchor = useScrollAnchor(viewport, scrollToOffset);
   useVisibleItemLoader(viewport, isActive);
 
   const renderRow = useCallback(
@@ -91,6 +95,7 @@ export function LibraryGrid({
         onScroll={({ nativeEvent }) =>
           scrollStore.setState({ offset: nativeEvent.contentOffset.y })
         }
+        onContentSizeChange={restoreAnchor}
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
         windowSize={5}
@@ -98,10 +103,7 @@ export function LibraryGrid({
       />
       {view.sections.length > 0 && <StickyDayHeader {...viewport} />}
       {height > 0 && gridHeight > height * MIN_SCREEN_COUNT_FOR_SCRUBBER && (
-        <Scrubber
-          {...viewport}
-          onScrollTo={(offset) => listRef.current?.scrollToOffset({ offset, animated: false })}
-        />
+        <Scrubber {...viewport} onScrollTo={scrollToOffset} />
       )}
     </View>
   );

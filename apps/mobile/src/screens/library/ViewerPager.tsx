@@ -44,6 +44,8 @@ export function ViewerPager({
       }}
       scrollEventThrottle={16}
       showsHorizontalScrollIndicator={false}
+      // Widened by a rotation, the list would clamp its offset and report another page.
+      style={{ width }}
       renderItem={({ item: assetId, index }) => (
         <View style={{ width, height }}>
           <ViewerPage assetId={assetId} isActive={index === pageIndex} />

@@ -27,6 +27,8 @@ export interface GridLayout {
   getRow(rowIndex: number): GridRow;
   /** The row at this scroll offset, or the nearest one. There must be at least one row. */
   findRow(offset: number): GridRow;
+  /** The row that shows this index of `view.assetIds`. */
+  findAssetRow(assetIndex: number): GridRow;
 }
 
 interface GridMetrics {
@@ -38,6 +40,7 @@ interface GridMetrics {
 
 interface SectionLayout {
   section: DaySection;
+  startIndex: number;
   rowIndex: number;
   offset: number;
 }
@@ -45,7 +48,7 @@ interface SectionLayout {
 /** Binary search for the last section that starts at or before `position`, or else the first. */
 function findSection(
   sections: SectionLayout[],
-  key: 'rowIndex' | 'offset',
+  key: 'startIndex' | 'rowIndex' | 'offset',
   position: number,
 ): SectionLayout {
   let low = 0;
@@ -77,7 +80,12 @@ export function createGridLayout(view: LibraryView, metrics: GridMetrics): GridL
   let bottomOffset = topOffset;
   for (const section of hasHeaders ? view.sections : [undatedSection]) {
     const cellRowCount = Math.ceil(section.assetCount / columnCount);
-    sections.push({ section, rowIndex: rowCount, offset: bottomOffset });
+    sections.push({
+      section,
+      startIndex: section.startIndex,
+      rowIndex: rowCount,
+      offset: bottomOffset,
+    });
     rowCount += headerCount + cellRowCount;
     bottomOffset += headerHeight + cellRowCount * rowHeight;
   }
@@ -110,5 +118,20 @@ export function createGridLayout(view: LibraryView, metrics: GridMetrics): GridL
     return getRow(cellRowIndex < 0 ? rowIndex : rowIndex + headerCount + cellRowIndex);
   }
 
-  return { view, columnCount, cellSize, rowCount, topOffset, bottomOffset, getRow, findRow };
+  function findAssetRow(assetIndex: number): GridRow {
+    const { startIndex, rowIndex } = findSection(sections, 'startIndex', assetIndex);
+    return getRow(rowIndex + headerCount + Math.floor((assetIndex - startIndex) / columnCount));
+  }
+
+  return {
+    view,
+    columnCount,
+    cellSize,
+    rowCount,
+    topOffset,
+    bottomOffset,
+    getRow,
+    findRow,
+    findAssetRow,
+  };
 }

@@ -2,6 +2,7 @@ import type { DeletionOutcome } from '@pare/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { getEngine } from '../../stores/engine-store';
 
 /** In order of precedence: an original with several copies counts under the first that applies. */
@@ -39,7 +40,9 @@ export function countOutcomes(outcomes: readonly DeletionOutcome[]): OutcomeCoun
 
 export function OutcomeBanners({ counts }: { counts: readonly OutcomeCount[] }): ReactElement[] {
   const { t } = useTranslation('review');
-  return counts.map(({ key, icon, tone, count }) => (
-    <Banner key={key} icon={icon} tone={tone} title={t(`outcomes.${key}`, { count })} />
+  const titles = counts.map(({ key, count }) => t(`outcomes.${key}`, { count }));
+  useAnnouncement(titles.join(' '));
+  return counts.map(({ key, icon, tone }, index) => (
+    <Banner key={key} icon={icon} tone={tone} title={titles[index]} />
   ));
 }

@@ -1,7 +1,7 @@
-import type { ReviewItem } from '@pare/contracts';
+import type { DeletionOutcome, ReviewItem } from '@pare/contracts';
 import { spacing } from '@pare/design-tokens';
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
@@ -51,6 +51,7 @@ function SectionHeader({ section }: { section: ReviewSection }): ReactElement {
 }
 
 export function ReviewScreen(): ReactElement {
+  const listRef = useRef<SectionList<ReviewItem, ReviewSection>>(null);
   const review = useEngineState((engine) => engine.ledger.getReview());
   const sections = useMemo(() => createSections(review.items), [review.items]);
   const [outcomeCounts, setOutcomeCounts] = useState<OutcomeCount[]>([]);
@@ -66,9 +67,16 @@ export function ReviewScreen(): ReactElement {
   useFocusEffect(refreshReview);
   useRefreshOnReturn(refreshReview);
 
+  function showOutcomes(outcomes: DeletionOutcome[]): void {
+    setOutcomeCounts(countOutcomes(outcomes));
+    // They appear in the list's header, which may have been scrolled away.
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
     <>
       <SectionList<ReviewItem, ReviewSection>
+        ref={listRef}
         sections={sections}
         keyExtractor={(item) => item.entry.jobId}
         renderSectionHeader={({ section }) => <SectionHeader section={section} />}
@@ -92,12 +100,7 @@ export function ReviewScreen(): ReactElement {
         windowSize={5}
         contentContainerStyle={pageStyles.listContent}
       />
-      {review.items.length > 0 && (
-        <DeleteButton
-          items={review.items}
-          onOutcomes={(outcomes) => setOutcomeCounts(countOutcomes(outcomes))}
-        />
-      )}
+      {review.items.length > 0 && <DeleteButton items={review.items} onOutcomes={showOutcomes} />}
       {actionItem && <PairActionSheet item={actionItem} onHidden={() => setActionItem(null)} />}
     </>
   );
