@@ -19,6 +19,11 @@ export class AppDriver {
     await this.getControl('button', name).click();
   }
 
+  /** For a sheet whose button has the same name as the one that opened it. */
+  async tapSheetButton(name: string): Promise<void> {
+    await this.root.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  }
+
   async tapSegment(name: Name): Promise<void> {
     await this.getControl('radio', name).click();
   }

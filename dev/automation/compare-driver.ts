@@ -13,7 +13,7 @@ export async function waitForFullDetail({ page }: Pick<Preview, 'page'>): Promis
 }
 
 /** From 1× to `targetScale`, a power of two. */
-export async function zoomIn({ app }: Preview, targetScale: number): Promise<void> {
+export async function zoomIn({ app }: Pick<Preview, 'app'>, targetScale: number): Promise<void> {
   for (let scale = 2; scale <= targetScale; scale *= 2) {
     await app.tapButton('Zoom in');
     await app.getControl('button', `${scale}×, reset zoom`).waitFor();

@@ -4,11 +4,17 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { LibraryAccess, Services } from '@pare/contracts';
 import express from 'express';
-import { type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import {
+  type BrowserContextOptions,
+  chromium,
+  type ConsoleMessage,
+  type Page,
+} from 'playwright-core';
 import which from 'which';
 import { startPreviewServer } from '../server/preview-server';
 import { openSandbox, type Sandbox } from '../services';
 import { AppDriver } from './app-driver';
+import { createEncoderControl, type EncoderControl } from './encoder-control';
 
 export interface PreviewOptions extends BrowserContextOptions {
   /** Defaults to `granted`. */
@@ -23,6 +29,7 @@ export interface Preview {
   page: Page;
   app: AppDriver;
   sandbox: Sandbox;
+  encoderControl: EncoderControl;
   url: string;
   /** Console errors, uncaught exceptions and requests to any other origin. */
   problems: string[];
@@ -31,10 +38,15 @@ export interface Preview {
   close(): Promise<void>;
 }
 
+/** An image or video can still be loading when the app unmounts it and releases its file. */
+function isReleasedFileError(message: ConsoleMessage): boolean {
+  return message.location().url.includes('/sandbox/derived/') && message.text().includes('404');
+}
+
 function collectProblems(page: Page, url: string): string[] {
   const problems: string[] = [];
   page.on('console', (message) => {
-    if (message.type() === 'error') {
+    if (message.type() === 'error' && !isReleasedFileError(message)) {
       problems.push(`${message.text()} (${message.location().url})`);
     }
   });
@@ -59,9 +71,13 @@ export async function launchPreview(
   const sandboxDirectory = await mkdtemp(path.join(tmpdir(), 'pare-sandbox-'));
   const sandbox = await openSandbox(sandboxDirectory);
   await sandbox.system.updateSettings({ access });
+  const encoderControl = createEncoderControl(services?.encoder ?? sandbox.services.encoder);
   const server = await startPreviewServer({
     httpServer: createServer(),
-    sandbox: { ...sandbox, services: { ...sandbox.services, ...services } },
+    sandbox: {
+      ...sandbox,
+      services: { ...sandbox.services, ...services, encoder: encoderControl.encoder },
+    },
     sandboxDirectory,
     servePage: express.static(pageDirectory),
     port: 0,
@@ -78,6 +94,7 @@ export async function launchPreview(
     page,
     app: new AppDriver(page),
     sandbox,
+    encoderControl,
     url: server.url,
     problems: collectProblems(page, server.url),
     async launchApp() {

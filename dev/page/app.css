@@ -17,3 +17,9 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A phone's defaults: text shrinks only if its style says so, and then past its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+}

@@ -3,15 +3,13 @@ import path from 'node:path';
 import { buildPage } from '../../dev/automation/build-page';
 import { launchPreview } from '../../dev/automation/launch-preview';
 import { tourApp } from '../../dev/automation/tour';
+import { waitUntilSettled } from '../../dev/automation/wait-until-settled';
 import { REPOSITORY_DIRECTORY } from '../../dev/server/vite-config';
 import { composeProductImage } from './compose-product-image';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.cache/screenshots');
 const PRODUCT_IMAGE_PATH = path.join(REPOSITORY_DIRECTORY, 'docs/images/screens.webp');
 const PRODUCT_IMAGE_STATES = ['library', 'compress', 'queue-running', 'compare-wipe', 'review'];
-
-/** Long enough for a sheet's animation and for thumbnails to load. */
-const SETTLE_DELAY_MS = 900;
 
 function getScreenshotPath(stateName: string, colorScheme: string): string {
   return path.join(OUTPUT_DIRECTORY, colorScheme, `${stateName}.png`);
@@ -25,7 +23,7 @@ try {
     await preview.page.mouse.move(0, 0);
     for (const colorScheme of ['dark', 'light'] as const) {
       await preview.page.emulateMedia({ colorScheme });
-      await preview.page.waitForTimeout(SETTLE_DELAY_MS);
+      await waitUntilSettled(preview.page);
       await preview.page.screenshot({ path: getScreenshotPath(stateName, colorScheme) });
     }
     console.log(stateName);

@@ -1,16 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { waitForPrompt } from '../../dev/automation/app-driver';
+import { waitUntilSettled } from '../../dev/automation/wait-until-settled';
 import { createMemorySystem } from '../stand-ins';
+import { dragFingers } from './support/compare-stage';
 import { addPhoto, addVideo, listCopyIds } from './support/library-setup';
 import { openPreview } from './support/open-preview';
 
+const LANDSCAPE = { width: 844, height: 390 };
 const HOUR_MS = 60 * 60 * 1000;
-const POLL_OPTIONS = { timeout: 60_000 };
 
-/** Twelve photos a day, from mid-2024 back to 2015. They share one real thumbnail. */
-async function openLargeLibrary() {
+/** Twelve photos a day, from mid-2024 back. They share one real thumbnail. */
+async function openLargeLibrary(assetCount) {
   const system = createMemorySystem();
-  system.library.addAssets(40_000, (index) => ({
+  system.library.addAssets(assetCount, (index) => ({
     kind: 'photo',
     capturedAtMs: Date.UTC(2024, 6, 1) - index * 2 * HOUR_MS,
   }));
@@ -22,25 +24,55 @@ async function openLargeLibrary() {
     return { assets: assets.map((asset) => ({ ...asset, thumbnailUri })), nextCursor };
   });
   await preview.launchApp();
-  await preview.app.waitForText(/^40,000 items/);
+  await preview.app.waitForText(`${assetCount.toLocaleString('en')} items`);
   return preview;
+}
+
+async function openViewerOnSecondPhoto() {
+  const { app, page, sandbox, launchApp } = await openPreview();
+  await addPhoto(sandbox, 'Garden');
+  await addPhoto(sandbox, 'Harbour');
+  await launchApp();
+  await app.selectItems(['Garden', 'Harbour']);
+  await app.tapButton('View selected items');
+  await page.getByTestId('viewer-stage').locator('img').first().waitFor({ state: 'attached' });
+  await waitUntilSettled(page);
+  return { app, page };
 }
 
 describe('the Library', () => {
   it('scrubs to the oldest of 40,000 items, under a sticky date', async () => {
-    const { app, page } = await openLargeLibrary();
+    const { app, page } = await openLargeLibrary(40_000);
     const scrubber = app.getControl('slider', 'Position in the library');
-    await page.getByTestId('library-grid').hover();
-    await page.mouse.wheel(0, 600);
 
-    await scrubber.hover();
-    await page.mouse.down();
-    await page.mouse.move(380, 840, { steps: 3 });
-    await page.mouse.up();
+    // Repeated, because on a slow machine the handle can hide again before it is pressed.
+    async function scrubToEnd() {
+      await page.getByTestId('library-grid').hover();
+      await page.mouse.wheel(0, 600);
+      await page.getByTestId('sticky-day-header').waitFor();
+      const { x, y, width, height } = await scrubber.boundingBox();
+      await page.mouse.move(x + width - 5, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(385, 840, { steps: 3 });
+      await page.mouse.up();
+      return page.getByTestId('sticky-day-header').textContent();
+    }
 
-    await page.getByTestId('sticky-day-header').getByText('2015').waitFor();
+    await expect.poll(scrubToEnd).toContain('2015');
     await page.getByRole('checkbox', { name: 'IMG_40000,' }).waitFor();
     expect(await page.getByRole('checkbox').count()).toBeLessThan(200);
+  });
+
+  it('stays on the same day when the phone is rotated', async () => {
+    const { page } = await openLargeLibrary(1000);
+    await page.getByTestId('library-grid').evaluate((grid) => (grid.scrollTop = 20_000));
+    const stickyHeader = page.getByTestId('sticky-day-header');
+    const portraitText = await stickyHeader.textContent();
+
+    await page.setViewportSize(LANDSCAPE);
+    await waitUntilSettled(page);
+
+    await expect.poll(() => stickyHeader.textContent()).toBe(portraitText);
   });
 
   it('follows an item that is added and one that is deleted outside the app', async () => {
@@ -53,21 +85,14 @@ describe('the Library', () => {
     await sandbox.system.trashAsset(deletedId);
 
     await expect
-      .poll(
-        () =>
-          page.getByRole('checkbox').evaluateAll((cells) => cells.map((cell) => cell.ariaLabel)),
-        POLL_OPTIONS,
+      .poll(() =>
+        page.getByRole('checkbox').evaluateAll((cells) => cells.map((cell) => cell.ariaLabel)),
       )
       .toEqual([expect.stringMatching(/^Harbour, Photo/)]);
   });
 
   it('stays on the same photo in the viewer after zooming into it', async () => {
-    const { app, page, sandbox, launchApp } = await openPreview();
-    await addPhoto(sandbox, 'Garden');
-    await addPhoto(sandbox, 'Harbour');
-    await launchApp();
-    await app.selectItems(['Garden', 'Harbour']);
-    await app.tapButton('View selected items');
+    const { app, page } = await openViewerOnSecondPhoto();
     await app.tapButton('Previous item');
     await app.getControl('heading', 'Garden').waitFor();
 
@@ -77,6 +102,30 @@ describe('the Library', () => {
     await app.tapButton('Show controls');
 
     expect(await page.getByRole('heading').last().innerText()).toBe('Garden');
+  });
+
+  it('stays on the last photo in the viewer when the phone is rotated', async () => {
+    const { page } = await openViewerOnSecondPhoto();
+
+    await page.setViewportSize(LANDSCAPE);
+    await waitUntilSettled(page);
+
+    expect(await page.getByRole('heading').last().innerText()).toBe('Harbour');
+  });
+
+  it('zooms into a photo in the viewer with a pinch', async () => {
+    const { app, page } = await openViewerOnSecondPhoto();
+
+    await dragFingers(
+      page,
+      [
+        [165, 75],
+        [225, 315],
+      ],
+      'viewer-stage',
+    );
+
+    await app.getControl('button', /^[2-4](\.\d)?×, reset zoom$/).waitFor();
   });
 
   it('plays a cloud-only video in the viewer, and removes the download afterwards', async () => {
@@ -91,10 +140,10 @@ describe('the Library', () => {
     await app.tapButton('Download to view');
 
     await expect
-      .poll(() => page.locator('video').evaluate((video) => video.currentTime), POLL_OPTIONS)
+      .poll(() => page.locator('video').evaluate((video) => video.currentTime))
       .toBeGreaterThan(0);
     await app.tapButton('Back');
-    await expect.poll(() => sandbox.services.files.listWorkPaths(), POLL_OPTIONS).toEqual([]);
+    await expect.poll(() => sandbox.services.files.listWorkPaths()).toEqual([]);
   });
 });
 

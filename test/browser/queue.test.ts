@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { addPhoto, addVideo, holdEncoderRun, listCopyIds } from './support/library-setup';
+import { addPhoto, addVideo, listCopyIds } from './support/library-setup';
 import { openPreview } from './support/open-preview';
 
 async function addDraftQueue(app, fileStems) {
@@ -25,32 +25,30 @@ describe('the Queue screen', () => {
   });
 
   it('acceptance check 8: a batch worker resumes after a force-quit, with no duplicates', async () => {
-    const { app, sandbox, launchApp } = await openPreview();
+    const { app, sandbox, encoderControl, launchApp } = await openPreview();
     const fileStems = ['One', 'Two', 'Three', 'Four', 'Five'];
     await Promise.all(fileStems.map((fileStem) => addPhoto(sandbox, fileStem)));
     await launchApp();
     await addDraftQueue(app, fileStems);
-    const encoder = holdEncoderRun(sandbox, 2);
-    await app.tapButton('Start');
-    await expect.poll(encoder.getRunCount).toBe(3);
+    let startedCount = 0;
+    await Promise.all([encoderControl.holdRun(() => ++startedCount === 3), app.tapButton('Start')]);
     await expect.poll(() => listCopyIds(sandbox)).toHaveLength(2);
+    const runCountBeforeQuit = encoderControl.getRunCount();
 
     await launchApp();
     await app.tapButton('Resume');
     await app.waitUntilQueueFinished();
 
-    expect(encoder.getRunCount()).toBe(3 + 3);
+    expect(encoderControl.getRunCount() - runCountBeforeQuit).toBe(3);
     expect(await listCopyIds(sandbox)).toHaveLength(5);
   });
 
   it('acceptance check 9: encoding pauses in the background, shows the banner and completes', async () => {
-    const { app, sandbox, launchApp } = await openPreview();
+    const { app, sandbox, encoderControl, launchApp } = await openPreview();
     await addVideo(sandbox, 'Clip');
     await launchApp();
     await addDraftQueue(app, ['Clip']);
-    const encoder = holdEncoderRun(sandbox, 0);
-    await app.tapButton('Start');
-    await expect.poll(encoder.getRunCount).toBe(1);
+    await Promise.all([encoderControl.holdRun(), app.tapButton('Start')]);
 
     await sandbox.system.updateSettings({ isForeground: false });
     await app.getControl('button', /^Clip .*Paused/).waitFor();
@@ -63,13 +61,11 @@ describe('the Queue screen', () => {
   });
 
   it('shows the gate when access is revoked, and continues when it returns', async () => {
-    const { app, sandbox, launchApp } = await openPreview();
+    const { app, sandbox, encoderControl, launchApp } = await openPreview();
     await addPhoto(sandbox, 'Garden');
     await launchApp();
     await addDraftQueue(app, ['Garden']);
-    const encoder = holdEncoderRun(sandbox, 0);
-    await app.tapButton('Start');
-    await expect.poll(encoder.getRunCount).toBe(1);
+    await Promise.all([encoderControl.holdRun(), app.tapButton('Start')]);
 
     await sandbox.system.updateSettings({ access: 'denied' });
     await app.waitForText('Your queue is paused. It continues once access is back.');

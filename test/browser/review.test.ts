@@ -1,16 +1,17 @@
 import { describe, expect, it } from 'vitest';
 import { waitForPrompt } from '../../dev/automation/app-driver';
+import { isUncovered } from './support/layout-audit';
 import { addPhoto, listCopyIds, listTrashedIds } from './support/library-setup';
 import { openPreview } from './support/open-preview';
 
 async function openReviewOfOneCopy() {
-  const { app, sandbox, launchApp } = await openPreview();
+  const { app, page, sandbox, launchApp } = await openPreview();
   const originalId = await addPhoto(sandbox, 'Garden');
   await launchApp();
   await app.compressAndSave(['Garden']);
   await app.openTab('Review');
   const [copyId] = await listCopyIds(sandbox);
-  return { app, sandbox, originalId, copyId };
+  return { app, page, sandbox, originalId, copyId };
 }
 
 describe('the Review screen', () => {
@@ -24,6 +25,18 @@ describe('the Review screen', () => {
 
     expect(await listTrashedIds(sandbox)).toEqual([originalId]);
     expect(await listCopyIds(sandbox)).toEqual([copyId]);
+  });
+
+  it('scrolls back to the result of a deletion', async () => {
+    const { app, page, sandbox } = await openReviewOfOneCopy();
+    await page.setViewportSize({ width: 568, height: 260 });
+    await page.getByText('Copy verified').scrollIntoViewIfNeeded();
+
+    await app.requestDeletion();
+    await waitForPrompt(sandbox.system, 'deletion');
+    await sandbox.system.answerDeletionPrompt('declined');
+
+    await expect.poll(() => page.getByText('You declined.').evaluate(isUncovered)).toBe(true);
   });
 
   it('keeps an original whose copy is removed while the confirm sheet is open', async () => {

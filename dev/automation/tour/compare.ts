@@ -1,5 +1,5 @@
 import { openCompare, waitForFullDetail, zoomIn } from '../compare-driver';
-import type { TourContext } from './tour-context';
+import { findAssetId, type TourContext } from './tour-context';
 
 const FILMSTRIP_THUMBNAIL_COUNT = 8;
 
@@ -10,6 +10,10 @@ async function rotateViewport({ page }: TourContext): Promise<void> {
   }
 }
 
+async function waitUntilSaveEnabled({ page }: TourContext): Promise<void> {
+  await page.getByRole('button', { name: 'Save copy', disabled: false }).waitFor();
+}
+
 async function tourVideo(context: TourContext): Promise<void> {
   const { app, items, visitState } = context;
   await openCompare(context, items.video);
@@ -18,6 +22,7 @@ async function tourVideo(context: TourContext): Promise<void> {
   await waitForFullDetail(context);
   const thumbnails = app.getControl('slider', 'Clip to compare').locator('img');
   await thumbnails.nth(FILMSTRIP_THUMBNAIL_COUNT - 1).waitFor({ state: 'attached' });
+  await waitUntilSaveEnabled(context);
   await visitState('compare-wipe');
 
   await rotateViewport(context);
@@ -34,16 +39,18 @@ async function tourVideo(context: TourContext): Promise<void> {
 
 async function tourLivePhoto(context: TourContext): Promise<void> {
   await openCompare(context, context.items.livePhoto);
+  await waitUntilSaveEnabled(context);
   await context.visitState('compare-live-photo');
   await context.app.tapButton('Back');
 }
 
 async function tourMissingOriginal(context: TourContext): Promise<void> {
   const { app, sandbox, items, visitState } = context;
-  const [assetId] = await sandbox.services.library.findAssetsByToken(items.secondPhoto, null);
+  const assetId = await findAssetId(context, items.secondPhoto);
   await sandbox.system.trashAsset(assetId);
   await app.tapButton(new RegExp(`^${items.secondPhoto} .*Compare`));
   await app.waitForText('The original cannot be shown');
+  await waitUntilSaveEnabled(context);
   await visitState('compare-original-missing');
 
   await sandbox.system.restoreAsset(assetId);

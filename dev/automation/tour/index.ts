@@ -3,8 +3,9 @@ import type { Preview } from '../launch-preview';
 import { tourAbout } from './about';
 import { tourCompare } from './compare';
 import { tourEmptyTabs, tourGate } from './first-run';
+import { tourFreeSpace } from './free-space';
 import { tourLibrary } from './library';
-import { tourCompressSettings, tourQueue } from './queue';
+import { tourCompressSettings, tourFullPhone, tourQueue } from './queue';
 import { tourReview } from './review';
 import { SAMPLE_ITEMS, type TourContext } from './tour-context';
 
@@ -21,6 +22,8 @@ export async function tourApp(
   await tourCompressSettings(context);
   await tourQueue(context);
   await tourCompare(context);
-  await tourReview(context);
+  await tourFullPhone(context);
+  await tourFreeSpace(context);
   await tourAbout(context);
+  await tourReview(context);
 }

@@ -1,5 +1,5 @@
 import { BYTES_PER_MB } from '@pare/contracts';
-import type { TourContext } from './tour-context';
+import { findAssetId, type TourContext } from './tour-context';
 
 export async function tourCompressSettings({ app, items, visitState }: TourContext): Promise<void> {
   await app.openCompressSettings([]);
@@ -24,28 +24,57 @@ export async function tourCompressSettings({ app, items, visitState }: TourConte
   await app.tapButton('Add to queue');
 }
 
-export async function tourQueue({ app, sandbox, items, visitState }: TourContext): Promise<void> {
+export async function tourQueue(context: TourContext): Promise<void> {
+  const { app, page, sandbox, encoderControl, items, visitState } = context;
   const { system } = sandbox;
   await app.getControl('button', 'Start').waitFor();
   await visitState('queue-draft');
 
-  await system.updateSettings({ freeBytes: 100 * BYTES_PER_MB });
-  await app.tapButton('Start');
-  await app.waitForText('Paused until there is more free space');
-  await visitState('queue-out-of-space');
-
-  await system.updateSettings({ freeBytes: 64_000 * BYTES_PER_MB, isOnline: false });
-  await app.tapButton('Retry failed');
-  await app.waitForText(/^Compressing \d/);
+  const heldUri = sandbox.getAssetUri(await findAssetId(context, items.secondPhoto));
+  await system.updateSettings({ isOnline: false });
+  await Promise.all([
+    encoderControl.holdRun(({ sourceUri }) => sourceUri === heldUri),
+    app.tapButton('Start'),
+  ]);
+  await app.waitForText('Compressing 4 of 7');
   await visitState('queue-running');
+
+  const backgroundBanner = page.getByText('Compression paused while the app is in the background');
   await system.updateSettings({ isForeground: false });
-  await app.waitForText('Compression paused while the app is in the background');
+  await backgroundBanner.waitFor();
   await visitState('queue-background');
 
   await system.updateSettings({ isForeground: true });
   await app.waitUntilQueueFinished();
+  await backgroundBanner.waitFor({ state: 'hidden' });
   await visitState('queue-finished');
   await app.tapButton(`Actions for ${items.video}`);
   await visitState('queue-job-actions');
   await app.tapButton('Close');
+}
+
+/** A second queue, on a phone that is too full to encode any of it. */
+export async function tourFullPhone({
+  app,
+  sandbox,
+  items,
+  visitState,
+}: TourContext): Promise<void> {
+  const { freeBytes } = await sandbox.system.getState();
+  await sandbox.system.updateSettings({ freeBytes: 100 * BYTES_PER_MB });
+  await app.openTab('Library');
+  await app.openCompressSettings([items.secondVideo, items.hdrVideo]);
+  await app.startQueue('Compress and save');
+  await app.waitForText('Paused until there is more free space');
+  await visitState('queue-out-of-space');
+
+  await app.tapButton('Other queues');
+  await visitState('queue-others');
+  await app.tapButton('Close');
+
+  await app.tapButton('Cancel queue');
+  await visitState('queue-cancel');
+  await app.tapSheetButton('Cancel queue');
+  await app.waitUntilQueueFinished();
+  await sandbox.system.updateSettings({ freeBytes });
 }

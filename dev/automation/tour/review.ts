@@ -1,9 +1,8 @@
 import { waitForPrompt } from '../app-driver';
-import type { TourContext } from './tour-context';
+import { findAssetId, type TourContext } from './tour-context';
 
-async function trashCopy({ sandbox }: TourContext, fileStem: string): Promise<void> {
-  const [copyId] = await sandbox.services.library.findAssetsByToken(`${fileStem}_`, null);
-  await sandbox.system.trashAsset(copyId);
+async function trashCopy(context: TourContext, fileStem: string): Promise<void> {
+  await context.sandbox.system.trashAsset(await findAssetId(context, `${fileStem}_`));
 }
 
 export async function tourReview(context: TourContext): Promise<void> {
@@ -28,4 +27,10 @@ export async function tourReview(context: TourContext): Promise<void> {
   await app.openTab('Review');
   await app.waitForText('Restore its original');
   await visitState('review-copies-missing');
+  await app.tapButton(`Actions for ${items.photo}`);
+  await visitState('review-blocked-actions');
+  await app.tapButton('Close');
+  await app.openTab('Library');
+  await app.getControl('button', 'See which').waitFor();
+  await visitState('library-restore-notice');
 }

@@ -12,13 +12,13 @@ export async function compressAndCompare(preview: Preview, fileStem: string) {
   await openCompare(preview, fileStem);
 }
 
-export function getStageBox(page: Page) {
-  return page.getByTestId('compare-stage').boundingBox();
-}
-
 /** Moves real touch points horizontally along the middle of the stage, each from one x to another. */
-export async function dragFingers(page: Page, paths: [startX: number, endX: number][]) {
-  const { y, height } = await getStageBox(page);
+export async function dragFingers(
+  page: Page,
+  paths: [startX: number, endX: number][],
+  stageTestId = 'compare-stage',
+) {
+  const { y, height } = await page.getByTestId(stageTestId).boundingBox();
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= TOUCH_STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {
@@ -35,7 +35,7 @@ export async function dragFingers(page: Page, paths: [startX: number, endX: numb
 
 /** The luma of each screen pixel across the stage, `offsetY` points below its middle. */
 export async function readStageRow(page: Page, offsetY = 0) {
-  const { x, y, width, height } = await getStageBox(page);
+  const { x, y, width, height } = await page.getByTestId('compare-stage').boundingBox();
   const clip = { x, y: Math.round(y + height / 2 + offsetY), width, height: 1 };
   const { data, info } = await sharp(await page.screenshot({ clip }))
     .greyscale()

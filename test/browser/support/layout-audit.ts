@@ -1,5 +1,10 @@
 // These functions run in the page, so each must be self-contained.
 
+export function isUncovered(element) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return document.elementFromPoint(x + width / 2, y + height / 2) === element;
+}
+
 export function findSmallTargets() {
   const selector =
     'select, input:not([role=switch]), ' +

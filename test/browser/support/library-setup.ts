@@ -1,4 +1,4 @@
-import { APP_ALBUM_TITLE, PareError } from '@pare/contracts';
+import { APP_ALBUM_TITLE } from '@pare/contracts';
 import type { ImportOptions, Sandbox } from '../../../dev/services/sandbox-types';
 import {
   createTemporaryPath,
@@ -32,24 +32,4 @@ export async function listCopyIds({ services: { library } }: Sandbox) {
 
 export async function listTrashedIds(sandbox: Sandbox) {
   return (await sandbox.system.getState()).trash.map(({ assetId }) => assetId);
-}
-
-/** Counts the encoder's runs, and holds the one at `heldRunIndex` until it is cancelled. */
-export function holdEncoderRun({ services: { encoder } }: Sandbox, heldRunIndex: number) {
-  const { start, cancel } = encoder;
-  const requests = [];
-  let rejectHeldRun;
-  encoder.start = (request) => {
-    requests.push(request);
-    return requests.length - 1 === heldRunIndex
-      ? new Promise((_resolve, reject) => (rejectHeldRun = reject))
-      : start(request);
-  };
-  encoder.cancel = (runId) => {
-    if (runId === requests[heldRunIndex]?.runId) {
-      rejectHeldRun(new PareError('cancelled', 'The held run was cancelled'));
-    }
-    return cancel(runId);
-  };
-  return { getRunCount: () => requests.length };
 }
