@@ -1,10 +1,14 @@
 import { createHash } from 'node:crypto';
-import type { Decoder, PixelRect, SampleRequest } from '@pare/contracts';
+import {
+  type Decoder,
+  FRAME_TOLERANCE_SEC,
+  type PixelRect,
+  type SampleRequest,
+} from '@pare/contracts';
 import { type Content, readContent } from './media/content';
 import type { FileResolver } from './memory-files';
 
 const GRID_SIZE = 4;
-const FRAME_TOLERANCE_SEC = 0.001;
 
 /** `openUris` holds the clips and stills that have not been released. */
 export function createMemoryDecoder(resolveFile: FileResolver, openUris: Set<string>): Decoder {

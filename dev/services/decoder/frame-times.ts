@@ -1,8 +1,5 @@
 export const MICROSECONDS_PER_SEC = 1_000_000;
 
-/** A requested time selects the last frame that is presented no later than this after it. */
-export const TIME_TOLERANCE_SEC = 0.001;
-
 /** Switches the time base to microseconds, and prints each timestamp to file descriptor 3. */
 export const FRAME_TIME_FILTERS = [
   'settb=AVTB',

@@ -1,4 +1,4 @@
-import type { TimeRange, VideoInfo } from '@pare/contracts';
+import { FRAME_TOLERANCE_SEC, type TimeRange, type VideoInfo } from '@pare/contracts';
 import {
   buildApertureFilters,
   buildInputArguments,
@@ -9,12 +9,7 @@ import {
   type VideoFile,
 } from '../tools/ffmpeg-options';
 import { runProgram } from '../tools/run-program';
-import {
-  FRAME_TIME_FILTERS,
-  listSeekTimes,
-  parseFrameTimes,
-  TIME_TOLERANCE_SEC,
-} from './frame-times';
+import { FRAME_TIME_FILTERS, listSeekTimes, parseFrameTimes } from './frame-times';
 import { buildClipFilters } from './video-color';
 
 /** A clip starts this much before its range, to include the frame that is then on screen. */
@@ -91,7 +86,7 @@ export async function writeClip(
       signal,
     });
     const [firstFrameSec = Infinity] = parseFrameTimes(log);
-    if (firstFrameSec <= leadSec + TIME_TOLERANCE_SEC) {
+    if (firstFrameSec <= leadSec + FRAME_TOLERANCE_SEC) {
       break;
     }
   }

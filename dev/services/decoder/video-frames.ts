@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { PareError, type PixelSize, type VideoInfo } from '@pare/contracts';
+import { FRAME_TOLERANCE_SEC, PareError, type PixelSize, type VideoInfo } from '@pare/contracts';
 import pLimit from 'p-limit';
 import {
   buildApertureFilters,
@@ -13,7 +13,6 @@ import {
   listSeekTimes,
   MICROSECONDS_PER_SEC,
   parseFrameTimes,
-  TIME_TOLERANCE_SEC,
 } from './frame-times';
 
 // A seek costs the start of a process, and the frames since the previous key frame. Phones and Pare
@@ -61,7 +60,7 @@ function buildIndexExpression(timesSec: number[], low = 0, high = timesSec.lengt
     return `${low}`;
   }
   const middle = Math.floor((low + high) / 2);
-  const latestPts = Math.round((timesSec[middle] + TIME_TOLERANCE_SEC) * MICROSECONDS_PER_SEC);
+  const latestPts = Math.round((timesSec[middle] + FRAME_TOLERANCE_SEC) * MICROSECONDS_PER_SEC);
   const earlier = buildIndexExpression(timesSec, low, middle);
   return `if(lte(PTS,${latestPts}),${earlier},${buildIndexExpression(timesSec, middle + 1, high)})`;
 }
@@ -126,7 +125,7 @@ async function runPass<Picture>(
 
   const frameTimesSec = parseFrameTimes(log);
   const findFrameTime = (timeSec: number): number | undefined =>
-    frameTimesSec.findLast((frameTimeSec) => frameTimeSec <= timeSec + TIME_TOLERANCE_SEC);
+    frameTimesSec.findLast((frameTimeSec) => frameTimeSec <= timeSec + FRAME_TOLERANCE_SEC);
   const hasStartedLate = seekSec > 0 && findFrameTime(timesSec[0]) === undefined;
   if (hasStartedLate || pictures.length === 0) {
     return null;

@@ -1,11 +1,9 @@
+import { FRAME_TOLERANCE_SEC } from '@pare/contracts';
 import type { NativeMedia } from '@pare/native-media';
 import { createFakePhotoEncoder, createFakeVideoEncoder } from './encoders';
 import { bridgeMethods, createFakeToken } from './nitro';
 import { type PhoneState, toMemoryUri, toWorkPath, WORK_DIRECTORY } from './phone-state';
 import { createFakePhotoLibrary } from './photo-library';
-
-/** The in-memory decoder adds this to each time. The native one does not. */
-const FRAME_TOLERANCE_SEC = 0.001;
 
 function copyToBuffer(bytes: Uint8Array): ArrayBuffer {
   return new Uint8Array(bytes).buffer;
@@ -37,6 +35,7 @@ function createFakeDecoder(state: PhoneState): NativeMedia['decoder'] {
     async sampleFrames({ uri, timesSec, viewports, format }) {
       const frames = await decoder.sampleFrames({
         uri: toMemoryUri(uri),
+        // The in-memory decoder adds the tolerance to each time. The native one does not.
         timesSec: timesSec?.map((timeSec) => timeSec - FRAME_TOLERANCE_SEC) ?? null,
         scaledSize: { width: viewports[0].a, height: viewports[0].d },
         regions: viewports.map(({ tx, ty, width, height }) => ({ x: -tx, y: -ty, width, height })),

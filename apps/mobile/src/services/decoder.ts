@@ -1,5 +1,6 @@
 import {
   type Decoder,
+  FRAME_TOLERANCE_SEC,
   type ImageInfo,
   PareError,
   type SampledFrame,
@@ -10,7 +11,6 @@ import { createViewport, type FrameSamples } from '@pare/native-media';
 import { removeIfPresent, toFileUri } from './file-utils';
 import type { ServiceContext } from './service-context';
 
-const FRAME_TOLERANCE_SEC = 0.001;
 const BYTES_PER_PIXEL = { luma: 1, rgba: 4 };
 /** The Exif orientation of upright pixels, which is how video frames are decoded. */
 const UPRIGHT = 1;

@@ -1,6 +1,9 @@
 import type { PixelRect, PixelSize } from '../model/media';
 import type { TimeRange } from '../model/plan';
 
+/** Covers the rounding of timestamps. See `SampleRequest.timesSec`. */
+export const FRAME_TOLERANCE_SEC = 0.001;
+
 export interface PlayableClip {
   /** A source for the video player. On a phone, the file itself. */
   uri: string;
@@ -28,7 +31,7 @@ export interface SampleRequest {
   uri: string;
   /**
    * `null` for a photo. For a video, ascending presentation times: each selects the last frame
-   * presented no later than 1 ms after it, or the first frame.
+   * presented no later than `FRAME_TOLERANCE_SEC` after it, or the first frame.
    */
   timesSec: number[] | null;
   /** The upright picture is scaled to exactly this size, with an anti-aliasing filter. */
