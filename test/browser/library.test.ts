@@ -44,21 +44,19 @@ describe('the Library', () => {
   it('scrubs to the oldest of 40,000 items, under a sticky date', async () => {
     const { app, page } = await openLargeLibrary(40_000);
     const scrubber = app.getControl('slider', 'Position in the library');
+    // The handle hides at rest, so the grid keeps moving until the handle is pressed.
+    await page.getByTestId('library-grid').evaluate((grid) => {
+      const timer = setInterval(() => (grid.scrollTop += 1), 500);
+      addEventListener('mousedown', () => clearInterval(timer), true);
+    });
 
-    // Repeated, because on a slow machine the handle can hide again before it is pressed.
-    async function scrubToEnd() {
-      await page.getByTestId('library-grid').hover();
-      await page.mouse.wheel(0, 600);
-      await page.getByTestId('sticky-day-header').waitFor();
-      const { x, y, width, height } = await scrubber.boundingBox();
-      await page.mouse.move(x + width - 5, y + height / 2);
-      await page.mouse.down();
-      await page.mouse.move(385, 840, { steps: 3 });
-      await page.mouse.up();
-      return page.getByTestId('sticky-day-header').textContent();
-    }
+    await scrubber.hover();
+    await page.mouse.down();
+    await scrubber.getByText('2024').waitFor();
+    await page.mouse.move(380, 840);
+    await page.mouse.up();
 
-    await expect.poll(scrubToEnd).toContain('2015');
+    await page.getByTestId('sticky-day-header').getByText('2015').waitFor();
     await page.getByRole('checkbox', { name: 'IMG_40000,' }).waitFor();
     expect(await page.getByRole('checkbox').count()).toBeLessThan(200);
   });
