@@ -2,7 +2,7 @@ import { createEmitter } from '@pare/contracts';
 import { createBirpc } from 'birpc';
 import { type PageFunctions, RPC_OPTIONS, type RpcTargetName, type ServerFunctions } from '../rpc';
 
-export interface RpcClient {
+interface RpcClient {
   socket: WebSocket;
   /** An object whose methods run on the server, and whose `subscribe` receives its events. */
   createProxy<Target extends object>(

@@ -3,7 +3,7 @@ import { REPLACED_CLOSE_CODE } from '../rpc';
 import type { Sandbox } from '../services/sandbox-types';
 import { serveTargets } from './rpc-endpoint';
 
-/** One page holds the sandbox at a time. Its runs end when it disconnects or is replaced. */
+/** Gives the sandbox to the newest page, and terminates the runs of a page that loses it. */
 export function createAppConnectionHandler(sandbox: Sandbox): (socket: WebSocket) => Promise<void> {
   let releaseSandbox = (): Promise<void> => Promise.resolve();
 

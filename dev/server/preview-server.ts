@@ -10,7 +10,7 @@ import { importUpload } from './import-upload';
 import { isFromOwnPage } from './request-guard';
 import { serveTargets } from './rpc-endpoint';
 
-export interface PreviewServerOptions {
+interface PreviewServerOptions {
   httpServer: Server;
   sandbox: Sandbox;
   sandboxDirectory: string;
@@ -20,7 +20,7 @@ export interface PreviewServerOptions {
   port: number;
 }
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface BannerAction {
+interface BannerAction {
   label: string;
   onPress: () => void;
 }

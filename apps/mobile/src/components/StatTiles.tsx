@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
 import { AppText } from './AppText';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   tone?: Tone;

@@ -1,4 +1,4 @@
-export type Language = 'en' | 'zh-Hans' | 'zh-Hant';
+type Language = 'en' | 'zh-Hans' | 'zh-Hant';
 
 const TRADITIONAL_CHINESE_SUBTAGS = ['hant', 'tw', 'hk', 'mo'];
 

@@ -1,7 +1,7 @@
 import type { DeviceInfo, Engine, Services } from '@pare/contracts';
 import { create } from 'zustand';
 
-export interface AppRuntime {
+interface AppRuntime {
   engine: Engine;
   services: Services;
   deviceInfo: DeviceInfo;

@@ -8,7 +8,7 @@ import {
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Palette;
   elevation: Elevation;

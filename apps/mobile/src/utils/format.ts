@@ -6,7 +6,7 @@ interface Formatters {
   dates: Record<DateStyle, Intl.DateTimeFormat>;
 }
 
-export type DateStyle = 'day' | 'dayWithYear' | 'month' | 'dateTime';
+type DateStyle = 'day' | 'dayWithYear' | 'month' | 'dateTime';
 
 // Constructing an Intl formatter takes far longer than using one, so each is built once.
 function createFormatters(locale: string): Formatters {

@@ -19,6 +19,15 @@ export const JOB_STATES = [
 ] as const;
 export type JobState = (typeof JOB_STATES)[number];
 
+/** A run is in progress. */
+export const RUNNING_STATES: readonly JobState[] = ['fetching', 'encoding'];
+
+/** The job has no output yet. */
+export const REMAINING_STATES: readonly JobState[] = ['queued', ...RUNNING_STATES, 'paused'];
+
+/** The job may still produce a copy without the user asking again. */
+export const LIVE_STATES: readonly JobState[] = [...REMAINING_STATES, 'encoded', 'saving'];
+
 /** Progress is never stored: `QueueService.getJobProgress` has it. */
 export interface Job {
   id: string;
@@ -51,6 +60,11 @@ export interface Job {
   /** What differed from the plan, when `error` is `verification-failed`. */
   mismatchedProperties: MediaProperty[];
   compareClipStartSec: number;
+}
+
+/** The library cannot tell yet whether the job's copy was saved. */
+export function hasUnresolvedSave(job: Job): boolean {
+  return job.state === 'saving' && job.error !== null;
 }
 
 export const QUEUE_STATES = ['draft', 'running', 'paused', 'finished'] as const;

@@ -38,11 +38,6 @@ export function canAutoSave(job: Job): boolean {
   return canSaveWithoutComparison(job) && job.error === null;
 }
 
-/** The library cannot tell yet whether the job's copy was saved. */
-export function hasUnresolvedSave(job: Job): boolean {
-  return job.state === 'saving' && job.error !== null;
-}
-
 /** Centres the clip on the weakest moment, as far as the video's length allows. */
 export function getCompareClipStartSec({ quality, output }: CopyReport): number {
   const centredStartSec = (quality?.weakestTimeSec ?? 0) - COMPARE_CLIP_DURATION_SEC / 2;

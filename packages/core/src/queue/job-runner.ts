@@ -1,10 +1,9 @@
-import { getErrorCode } from '@pare/contracts';
+import { getErrorCode, RUNNING_STATES } from '@pare/contracts';
 
 import type { EngineContext } from '../engine/context';
 import { getShortageOutputRatio } from './free-space';
 import { toErrorFields } from './job-rules';
 import { JobRun, type RunDependencies } from './job-run';
-import { RUNNING_STATES } from './job-transitions';
 import type { QueueModel } from './queue-model';
 import { PAUSED_BY_USER } from './queue-status';
 

@@ -1,7 +1,13 @@
-import { type Job, JOB_STATES, type JobState } from '@pare/contracts';
+import {
+  hasUnresolvedSave,
+  type Job,
+  JOB_STATES,
+  type JobState,
+  LIVE_STATES,
+  REMAINING_STATES,
+} from '@pare/contracts';
 
-import { canAutoSave, canSaveWithoutComparison, hasUnresolvedSave } from './job-rules';
-import { LIVE_STATES, REMAINING_STATES } from './job-transitions';
+import { canAutoSave, canSaveWithoutComparison } from './job-rules';
 
 /** Running sums over a queue's jobs, so that no change of a job has to visit the others. */
 export class JobTotals {

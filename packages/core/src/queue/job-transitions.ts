@@ -15,15 +15,6 @@ const JOB_TRANSITIONS: Record<JobState, readonly JobState[]> = {
   skipped: [],
 };
 
-/** A run is in progress. */
-export const RUNNING_STATES: readonly JobState[] = ['fetching', 'encoding'];
-
-/** The job has no output yet. */
-export const REMAINING_STATES: readonly JobState[] = ['queued', ...RUNNING_STATES, 'paused'];
-
-/** The job may still produce a copy without the user asking again. */
-export const LIVE_STATES: readonly JobState[] = [...REMAINING_STATES, 'encoded', 'saving'];
-
 export function canTransition(from: JobState, to: JobState): boolean {
   return JOB_TRANSITIONS[from].includes(to);
 }

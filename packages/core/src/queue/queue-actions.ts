@@ -1,12 +1,18 @@
-import type { Job, QueueService, QueueState } from '@pare/contracts';
+import {
+  hasUnresolvedSave,
+  type Job,
+  type QueueService,
+  type QueueState,
+  REMAINING_STATES,
+} from '@pare/contracts';
 
 import type { EngineContext } from '../engine/context';
 import { removeWorkFile } from '../engine/work-files';
 import type { Ledger } from '../ledger';
 import type { CopySaver } from '../saving/copy-saver';
-import { canSaveWithoutComparison, hasUnresolvedSave, NO_ERROR, REQUEUED } from './job-rules';
+import { canSaveWithoutComparison, NO_ERROR, REQUEUED } from './job-rules';
 import type { JobRunner } from './job-runner';
-import { canTransition, REMAINING_STATES } from './job-transitions';
+import { canTransition } from './job-transitions';
 import type { QueueLoader } from './queue-loader';
 import type { QueueModel } from './queue-model';
 import type { QueueRegistry } from './queue-registry';

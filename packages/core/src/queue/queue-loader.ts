@@ -1,7 +1,7 @@
+import { REMAINING_STATES } from '@pare/contracts';
 import pLimit from 'p-limit';
 
 import type { EngineContext } from '../engine/context';
-import { REMAINING_STATES } from './job-transitions';
 import { QueueModel } from './queue-model';
 import type { QueueRegistry } from './queue-registry';
 import { FINISHED } from './queue-status';

@@ -1,8 +1,7 @@
-import type { Job, Queue } from '@pare/contracts';
+import { type Job, type Queue, REMAINING_STATES } from '@pare/contracts';
 
 import { canAutoSave, needsComparison } from './job-rules';
 import { JobTotals } from './job-totals';
-import { REMAINING_STATES } from './job-transitions';
 import type { JobRecord, QueueRecord } from './records';
 
 /** One queue in memory. Only `QueueRegistry` changes it, so that every change is also stored. */

@@ -1,7 +1,7 @@
-import { createEmitter, type Job, type Queue } from '@pare/contracts';
+import { createEmitter, type Job, LIVE_STATES, type Queue } from '@pare/contracts';
 
 import type { EngineContext } from '../engine/context';
-import { canTransition, LIVE_STATES } from './job-transitions';
+import { canTransition } from './job-transitions';
 import type { QueueModel } from './queue-model';
 import { QueueStorage } from './queue-storage';
 import type { JobRecord } from './records';

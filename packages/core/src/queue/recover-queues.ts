@@ -1,10 +1,9 @@
-import { type Job, PareError } from '@pare/contracts';
+import { type Job, PareError, RUNNING_STATES } from '@pare/contracts';
 
 import type { EngineContext } from '../engine/context';
 import { removeWorkFile } from '../engine/work-files';
 import type { CopySaver } from '../saving/copy-saver';
 import { MAX_CONSECUTIVE_CRASHES, REQUEUED, toErrorFields } from './job-rules';
-import { RUNNING_STATES } from './job-transitions';
 import type { QueueRegistry } from './queue-registry';
 import { PAUSED_BY_USER } from './queue-status';
 

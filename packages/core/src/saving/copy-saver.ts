@@ -1,16 +1,16 @@
-import { type AssetSnapshot, getErrorCode, type Job, type PareError } from '@pare/contracts';
+import {
+  type AssetSnapshot,
+  getErrorCode,
+  hasUnresolvedSave,
+  type Job,
+  type PareError,
+} from '@pare/contracts';
 import pLimit from 'p-limit';
 
 import type { EngineContext } from '../engine/context';
 import { removeWorkFile } from '../engine/work-files';
 import { type Ledger, readBackCopy } from '../ledger';
-import {
-  hasUnresolvedSave,
-  NO_ERROR,
-  NO_OUTPUT,
-  REQUEUED,
-  toErrorFields,
-} from '../queue/job-rules';
+import { NO_ERROR, NO_OUTPUT, REQUEUED, toErrorFields } from '../queue/job-rules';
 import type { QueueRegistry } from '../queue/queue-registry';
 import type { SaveIntent } from '../queue/records';
 import { forEachBatch } from '../utils';

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { getEngine } from '../../stores/engine-store';
 import { createThemedStyles } from '../../theme/theme';
+import { clamp } from '../../utils/clamp';
 import { formatBytes, formatDate } from '../../utils/format';
 import { useDayHeaderHeight } from './DayHeader';
 import type { GridLayout } from './grid-layout';
@@ -46,12 +47,12 @@ export function Scrubber({ layout, height, scrollStore, onScrollTo }: ScrubberPr
   const trackTop = useDayHeaderHeight() + spacing.sm;
   const trackLength = height - trackTop - HANDLE_HEIGHT - spacing.sm;
   const maxOffset = layout.bottomOffset - height;
-  const fraction = Math.min(Math.max(offset / maxOffset, 0), 1);
+  const fraction = clamp(offset / maxOffset, 0, 1);
   const position = describePosition(layout, offset);
   const isVisible = dragStart !== null || offset !== restingOffset;
 
   function scrollToFraction(nextFraction: number): void {
-    onScrollTo(Math.min(Math.max(nextFraction, 0), 1) * maxOffset);
+    onScrollTo(clamp(nextFraction, 0, 1) * maxOffset);
   }
 
   return (

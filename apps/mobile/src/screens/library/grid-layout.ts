@@ -1,4 +1,5 @@
 import type { DaySection, LibraryView } from '@pare/contracts';
+import { clamp } from '../../utils/clamp';
 
 export const CELL_GAP = 2;
 const MIN_COLUMN_COUNT = 3;
@@ -112,7 +113,7 @@ export function createGridLayout(view: LibraryView, metrics: GridMetrics): GridL
   }
 
   function findRow(scrollOffset: number): GridRow {
-    const position = Math.min(Math.max(scrollOffset, topOffset), bottomOffset - 1);
+    const position = clamp(scrollOffset, topOffset, bottomOffset - 1);
     const { rowIndex, offset } = findSection(sections, 'offset', position);
     const cellRowIndex = Math.floor((position - offset - headerHeight) / rowHeight);
     return getRow(cellRowIndex < 0 ? rowIndex : rowIndex + headerCount + cellRowIndex);

@@ -1,4 +1,4 @@
-import type { Job, JobState } from '@pare/contracts';
+import { hasUnresolvedSave, type Job, type JobState } from '@pare/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,10 +35,11 @@ const ACTIONS_BY_STATE: Record<JobState, JobAction[]> = {
   failed: ['retry', 'otherSettings', 'cancel'],
 };
 
-function getActions({ state, error }: Job): JobAction[] {
-  const isSaveUnresolved = state === 'saving' && error !== null;
-  const actions: JobAction[] = isSaveUnresolved ? ['retry', 'discard'] : ACTIONS_BY_STATE[state];
-  return error === 'access-denied' ? ['allowAccess', ...actions] : actions;
+function getActions(job: Job): JobAction[] {
+  const actions: JobAction[] = hasUnresolvedSave(job)
+    ? ['retry', 'discard']
+    : ACTIONS_BY_STATE[job.state];
+  return job.error === 'access-denied' ? ['allowAccess', ...actions] : actions;
 }
 
 interface JobActionSheetProps {

@@ -1,4 +1,4 @@
-import type { Job } from '@pare/contracts';
+import { hasUnresolvedSave, type Job, REMAINING_STATES } from '@pare/contracts';
 import type { Tone } from '@pare/design-tokens';
 import { t } from 'i18next';
 import { formatBytes } from '../../utils/format';
@@ -13,10 +13,7 @@ export function describeJobSizes({
   if (outputBytes !== null) {
     return t('sizeChange', { from, to: formatBytes(outputBytes) });
   }
-  if (
-    estimatedOutputBytes !== null &&
-    ['queued', 'fetching', 'encoding', 'paused'].includes(state)
-  ) {
+  if (estimatedOutputBytes !== null && REMAINING_STATES.includes(state)) {
     return t('sizeEstimate', { from, to: formatBytes(estimatedOutputBytes) });
   }
   return from;
@@ -53,7 +50,7 @@ function describeCaution({ state, report }: Job): string | null {
   return report.missedTargetScore === null ? null : t('queue:job.missedScore');
 }
 
-/** Why the job failed or was skipped, or why its copy needs a look. */
+/** Why the job failed or was skipped, or why its copy should be compared. */
 export function describeJobProblem(job: Job): { text: string; tone: Tone } | null {
   if (job.skipReason !== null) {
     return { text: t(`skipReasons.${job.skipReason}`), tone: 'muted' };
@@ -64,7 +61,7 @@ export function describeJobProblem(job: Job): { text: string; tone: Tone } | nul
       .join(t('listSeparator'));
     return { text: t('queue:job.mismatch', { properties }), tone: 'danger' };
   }
-  if (job.error !== null && job.state === 'saving') {
+  if (hasUnresolvedSave(job)) {
     return { text: t('queue:job.saveUnresolved'), tone: 'danger' };
   }
   if (job.error !== null) {

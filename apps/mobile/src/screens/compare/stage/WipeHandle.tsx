@@ -38,7 +38,7 @@ export function WipeHandle({ wipeFraction, stageWidth }: WipeHandleProps): React
   return (
     <Animated.View {...sliderProps} style={[styles.handle, positionStyle]}>
       <View style={styles.line} />
-      <View style={styles.knob}>
+      <View style={styles.thumb}>
         <Icon name="unfold-more-vertical" color="backdrop" />
       </View>
     </Animated.View>
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors, elevation }) => ({
     backgroundColor: colors.onFill,
     boxShadow: elevation.control,
   },
-  knob: {
+  thumb: {
     width: sizes.iconTile,
     height: sizes.iconTile,
     alignItems: 'center',

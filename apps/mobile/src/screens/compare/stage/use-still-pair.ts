@@ -19,7 +19,7 @@ export interface StillSource {
   onError: (error: unknown) => void;
 }
 
-export interface StillPairStatus extends StillPairState {
+interface StillPairStatus extends StillPairState {
   isLoading: boolean;
 }
 
