@@ -7,7 +7,6 @@ import {
   type LedgerService,
   type LibraryStatus,
   type MediaLibrary,
-  throwIfCancelled,
 } from '@pare/contracts';
 import { createTimeSlicer } from '@pare/formats';
 
@@ -75,7 +74,8 @@ export function createIndexSync(dependencies: SyncDependencies): IndexSync {
       isFirstPage && phase === 'listing' ? onChange() : onProgress(),
     );
     await albums.refreshAlbums();
-    throwIfCancelled(signal);
+    // The listing ends with a pass over every entry, and the details and the views start next.
+    await createTimeSlicer(signal).yieldToEventLoop();
     error = null;
     if (phase === 'listing') phase = 'loading-details';
     void detailsTask.runNow();
