@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type { AudioPlan, CaptureMetadata, VideoPlan } from '@pare/contracts';
-import { formatIso6709, formatQuickTimeDate } from '@pare/formats';
+import { createQuickTimeTags, formatIso6709 } from '@pare/formats';
 import {
   buildApertureFilters,
   buildEncoderInputFilters,
@@ -88,17 +88,10 @@ function buildAudioArguments(audio: AudioPlan): string[] {
 
 /** Writes these tags and none of the source's, some of which would be stale in the copy. */
 function buildMetadataArguments(metadata: CaptureMetadata): string[] {
-  const { capturedAt, location } = metadata;
-  const tags = {
-    location: location && formatIso6709(location),
-    'com.apple.quicktime.creationdate': capturedAt && formatQuickTimeDate(capturedAt),
-    'com.apple.quicktime.location.ISO6709': location && formatIso6709(location),
-    'com.apple.quicktime.make': metadata.cameraMake,
-    'com.apple.quicktime.model': metadata.cameraModel,
-  };
   return [
     ['-map_metadata', '-1', '-map_chapters', '-1', '-movflags', 'use_metadata_tags+write_colr'],
-    ...Object.entries(tags).map(([key, value]) => (value ? ['-metadata', `${key}=${value}`] : [])),
+    metadata.location ? ['-metadata', `location=${formatIso6709(metadata.location)}`] : [],
+    ...createQuickTimeTags(metadata).map(({ key, text }) => ['-metadata', `${key}=${text}`]),
   ].flat();
 }
 

@@ -1,5 +1,5 @@
 import type { AudioTrackInfo, VideoPlan } from '@pare/contracts';
-import { formatIso6709, formatQuickTimeDate } from '@pare/formats';
+import { createQuickTimeTags } from '@pare/formats';
 import {
   buildBox,
   buildFullBox,
@@ -175,15 +175,10 @@ function buildAudioSampleEntry({ bitsPerSec, channelCount, sampleRateHz }: AacTr
 }
 
 function buildMetadataBox({ metadata }: VideoSpec): Buffer {
-  const entries = Object.entries({
-    creationdate: metadata.capturedAt && formatQuickTimeDate(metadata.capturedAt),
-    'location.ISO6709': metadata.location && formatIso6709(metadata.location),
-    make: metadata.cameraMake,
-    model: metadata.cameraModel,
-  }).flatMap(([name, value]) => (value ? [{ key: `com.apple.quicktime.${name}`, value }] : []));
-  const items = entries.map(({ value }, index) => {
+  const entries = createQuickTimeTags(metadata);
+  const items = entries.map(({ text }, index) => {
     const keyIndex = String.fromCharCode(...encodeUint32(index + 1));
-    return buildBox(keyIndex, buildBox('data', encodeUint32(1, 0), Buffer.from(value)));
+    return buildBox(keyIndex, buildBox('data', encodeUint32(1, 0), Buffer.from(text)));
   });
   const keys = entries.map(({ key }) => buildBox('mdta', key));
   return buildBox(

@@ -1,5 +1,5 @@
 import type { CaptureMetadata, VideoPlan } from '@pare/contracts';
-import { formatIso6709, formatQuickTimeDate, toEpochMs } from '@pare/formats';
+import { createQuickTimeTags, toEpochMs } from '@pare/formats';
 import type { QuickTimeEntry, VideoRequest } from '@pare/native-media';
 import { toCoordinates } from '../coordinates';
 import type { PhonePlatform } from '../native-libraries';
@@ -21,14 +21,9 @@ function createQuickTimeEntries(
   { os }: PhonePlatform,
   metadata: CaptureMetadata,
 ): QuickTimeEntry[] {
-  const { capturedAt, location, cameraMake, cameraModel } = metadata;
-  return Object.entries({
-    creationdate: capturedAt && formatQuickTimeDate(capturedAt),
-    // Android hides only `©xyz` from apps without the location permission, so this entry would leak.
-    'location.ISO6709': os === 'ios' && location ? formatIso6709(location) : null,
-    make: cameraMake,
-    model: cameraModel,
-  }).flatMap(([name, text]) => (text ? { key: `com.apple.quicktime.${name}`, text } : []));
+  // Android hides only `©xyz` from apps without the location permission, so this entry would leak.
+  const location = os === 'ios' ? metadata.location : null;
+  return createQuickTimeTags({ ...metadata, location });
 }
 
 export function createVideoSettings(
