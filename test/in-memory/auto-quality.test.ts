@@ -95,6 +95,14 @@ describe('Auto for video', () => {
     expect(Math.abs(quality.meanScore - 90)).toBeLessThan(2);
   });
 
+  it('aims above the target when the windows disagree', async () => {
+    const getLoss: LossModel = (plan, timeSec) =>
+      createBitrateModel(timeSec < 45 ? 500_000 : 5_000_000)(plan, timeSec);
+    const { wholePlans, quality } = await compressAsset(MINUTE_CLIP, getLoss);
+    expect(wholePlans).toHaveLength(1);
+    expect(quality.meanScore).toBeGreaterThan(91);
+  });
+
   it('encodes a long video again when its windows were easier than the rest', async () => {
     const getLoss: LossModel = (plan, timeSec) =>
       createBitrateModel(plan.timeRange ? 1_000_000 : 3_000_000)(plan, timeSec);
@@ -107,6 +115,20 @@ describe('Auto for video', () => {
     const { job, report } = await compressAsset(SHORT_CLIP, createBitrateModel(30_000_000));
     expect(job.outputBytes! / job.sourceBytes).toBeCloseTo(0.8, 2);
     expect(report.missedTargetScore).toBe(90);
+  });
+
+  it('keeps auto-save from saving a copy that missed its score', async () => {
+    const getLoss = createBitrateModel(30_000_000);
+    const { job, quality } = await compressAsset(SHORT_CLIP, getLoss, AUTO_90, true);
+    expect(quality.isLowQuality).toBe(false);
+    expect(job.state).toBe('encoded');
+  });
+
+  it('skips a clip that the bitrate floor would keep above 80% of its size', async () => {
+    const { app, library } = await launchApp();
+    const assetId = library.addAsset({ bytes: 260_000, durationSec: 4 });
+    const job = await app.runJob(assetId, { preset: AUTO_90 });
+    expect(job.skipReason).toBe('already-smaller');
   });
 
   it('stops at the bitrate floor for a clip that loses nothing', async () => {

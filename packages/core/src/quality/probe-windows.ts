@@ -1,5 +1,5 @@
 import type { TimeRange, VideoPlan } from '@pare/contracts';
-import { type FrameQuality, spreadSampleTimes } from '@pare/formats';
+import { type FrameQuality, getScore, spreadSampleTimes } from '@pare/formats';
 
 import { scaleProgress } from '../pipeline/progress';
 import {
@@ -9,7 +9,7 @@ import {
   MIN_VIDEO_BITS_PER_SEC,
 } from '../planning';
 import { measureHeadroom, scaleLostPoints } from './headroom';
-import { clamp } from './interpolation';
+import { clamp, computeMean } from './interpolation';
 import { measureFrames } from './score-video';
 import type { SearchContext } from './search-types';
 
@@ -27,6 +27,11 @@ const SAMPLE_TIMES_SEC = spreadSampleTimes(
   SAMPLES_PER_WINDOW,
 ).map((timeSec) => SETTLING_SEC + timeSec);
 
+// In score points.
+const TOLERATED_STANDARD_ERROR = 1;
+const MARGIN_PER_STANDARD_ERROR = 1.6;
+const MARGIN_RANGE = { min: 0, max: 3 };
+
 export function clampBitrate(bitsPerSec: number, ceiling: VideoPlan): number {
   return Math.round(
     clamp(bitsPerSec, { min: MIN_VIDEO_BITS_PER_SEC, max: ceiling.videoBitsPerSec }),
@@ -43,7 +48,6 @@ async function planWindows(
   ceiling: VideoPlan,
 ): Promise<TimeRange[]> {
   const windowCount = countWindows(ceiling);
-  if (windowCount === 0) return [];
   const partSec = ceiling.source.durationSec / windowCount;
   const frames = await decoder.sampleFrames({
     uri: sourceUri,
@@ -63,6 +67,22 @@ async function planWindows(
 }
 
 /**
+ * Points to aim above the target. Windows that disagree say little about the scenes between them,
+ * and a miss costs a second encode of the whole video.
+ */
+function getSafetyMargin(framesByWindow: FrameQuality[][]): number {
+  if (framesByWindow.length < 2) return 0;
+  const scores = framesByWindow.map((frames) => computeMean(frames.map(getScore)));
+  const meanScore = computeMean(scores);
+  const variance = computeMean(scores.map((score) => (score - meanScore) ** 2));
+  const standardError = Math.sqrt(variance / (scores.length - 1));
+  return clamp(
+    (standardError - TOLERATED_STANDARD_ERROR) * MARGIN_PER_STANDARD_ERROR,
+    MARGIN_RANGE,
+  );
+}
+
+/**
  * Predicts the bitrate at which the whole video meets the target. Each window is encoded once, at
  * the best guess so far: in the same time, more windows tell more than repeats of the same ones.
  */
@@ -74,23 +94,30 @@ export async function probeWindows(context: SearchContext, ceiling: VideoPlan): 
     ceiling.codec,
   );
   let videoBitsPerSec = clampBitrate(estimateAutoBitrate(targetScore, bitrateFactor), ceiling);
+  if (countWindows(ceiling) === 0) return videoBitsPerSec;
 
   const windows = await planWindows(context, ceiling);
   // The frames of all windows so far, as they would be at `videoBitsPerSec`.
-  let frames: FrameQuality[] = [];
+  let framesByWindow: FrameQuality[][] = [];
+  const predictBitrate = (score: number): number => {
+    const logStep = -measureHeadroom(framesByWindow.flat(), score) / HEADROOM_PER_LOG_BITRATE;
+    return clampBitrate(videoBitsPerSec * Math.exp(logStep), ceiling);
+  };
+
   for (const [index, timeRange] of windows.entries()) {
     const plan: VideoPlan = { ...ceiling, videoBitsPerSec, timeRange, audio: { mode: 'none' } };
     const { uri } = await runner.runPlan(
       plan,
       scaleProgress(onProgress, index / windows.length, (index + 1) / windows.length),
     );
-    frames.push(...(await measureFrames(context, { plan, uri }, SAMPLE_TIMES_SEC)));
+    framesByWindow.push(await measureFrames(context, { plan, uri }, SAMPLE_TIMES_SEC));
     await runner.removeFiles();
 
-    const logStep = -measureHeadroom(frames, targetScore) / HEADROOM_PER_LOG_BITRATE;
-    videoBitsPerSec = clampBitrate(videoBitsPerSec * Math.exp(logStep), ceiling);
+    videoBitsPerSec = predictBitrate(targetScore);
     const lossFactor = (plan.videoBitsPerSec / videoBitsPerSec) ** HEADROOM_PER_LOG_BITRATE;
-    frames = frames.map((frame) => scaleLostPoints(frame, lossFactor));
+    framesByWindow = framesByWindow.map((frames) =>
+      frames.map((frame) => scaleLostPoints(frame, lossFactor)),
+    );
   }
-  return videoBitsPerSec;
+  return predictBitrate(targetScore + getSafetyMargin(framesByWindow));
 }
