@@ -24,7 +24,7 @@ interface VideoRates {
   videoBitsPerSec: number;
   /** For Auto, the size cap. */
   targetBytes: number;
-  /** `false` where the target, or the bitrate floor, is at or above the source. */
+  /** `false` if the target or the bitrate floor reaches the source, or the floor exceeds Auto's cap. */
   isBelowSource: boolean;
 }
 
@@ -61,10 +61,9 @@ export function planVideoRates(
   }
 
   const targetBytes = getSizeTargetBytes(bytes, preset);
-  const flooredBitsPerSec = Math.max(
-    (targetBytes * 8) / durationSec - audioBitsPerSec,
-    MIN_VIDEO_BITS_PER_SEC,
-  );
+  const targetBitsPerSec = (targetBytes * 8) / durationSec - audioBitsPerSec;
+  const flooredBitsPerSec = Math.max(targetBitsPerSec, MIN_VIDEO_BITS_PER_SEC);
+  const exceedsAutoCap = preset.targetMode === 'auto' && flooredBitsPerSec > targetBitsPerSec;
   // Dropped tracks do not count: a copy that is smaller only by them is no compression.
   const keptBitsPerSec = source.videoBitsPerSec + (audioTracks[0]?.bitsPerSec ?? 0);
   return {
@@ -72,6 +71,9 @@ export function planVideoRates(
     audioBitsPerSec,
     videoBitsPerSec: Math.floor(Math.min(flooredBitsPerSec, source.videoBitsPerSec)),
     targetBytes,
-    isBelowSource: targetBytes < bytes && MIN_VIDEO_BITS_PER_SEC + audioBitsPerSec < keptBitsPerSec,
+    isBelowSource:
+      !exceedsAutoCap &&
+      targetBytes < bytes &&
+      MIN_VIDEO_BITS_PER_SEC + audioBitsPerSec < keptBitsPerSec,
   };
 }

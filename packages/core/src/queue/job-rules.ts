@@ -26,7 +26,8 @@ export function needsComparison(job: Job): boolean {
   if (job.state !== 'encoded' || job.outputBytes === null) return false;
   const isBelowMinSaving =
     job.sourceBytes - job.outputBytes < job.sourceBytes * MIN_AUTO_SAVE_SAVING;
-  return isBelowMinSaving || job.report?.quality?.isLowQuality === true;
+  const isScoreMissed = typeof job.report?.missedTargetScore === 'number';
+  return isBelowMinSaving || isScoreMissed || job.report?.quality?.isLowQuality === true;
 }
 
 export function canSaveWithoutComparison(job: Job): boolean {
