@@ -203,6 +203,49 @@ describe('a goal', () => {
     expect(system.downloads.runs).toEqual([]);
   });
 
+  it('downloads no item that has moved to the cloud since it was inspected', async () => {
+    const { app, system, library } = await launchApp();
+    const assetId = library.addAsset(CLIP);
+    await app.engine.spacePlanner.load();
+    await app.engine.libraryIndex.inspectItems([assetId], new AbortController().signal);
+    library.getAsset(assetId).isCloudOnly = true;
+
+    await startGoal(app, MB);
+    await app.queues.waitUntilIdle();
+
+    expect(system.downloads.runs).toHaveLength(0);
+  });
+
+  it('finds the one local item after hundreds of larger ones have moved to the cloud', async () => {
+    const { app, library } = await launchApp();
+    const offloadedIds = library.addAssets(300, () => ({ ...CLIP, bytes: 20 * MB }));
+    const localId = library.addAsset(CLIP);
+    await app.engine.spacePlanner.load();
+    for (const assetId of offloadedIds) library.getAsset(assetId).isCloudOnly = true;
+
+    await startGoal(app, MB);
+
+    const { queueId } = await refreshGoal(app);
+    expect(app.queues.getQueueJobs(queueId)).toMatchObject([{ sourceAssetId: localId }]);
+  });
+
+  it('fails no job for space when the default preset is Auto', async () => {
+    const { app, library } = await launchApp({ freeBytes: GB });
+    const { settings } = app.engine;
+    const autoPreset = await settings.savePreset('Auto', {
+      ...settings.getDefaultPreset(),
+      targetMode: 'auto',
+      targetValue: 90,
+    });
+    await settings.setDefaultPreset(autoPreset.id);
+    library.addAsset({ bytes: 600 * MB, durationSec: 100 });
+    library.addAsset({ bytes: 300 * MB, durationSec: 50 });
+
+    await startGoal(app, GB);
+
+    expect(app.getJobStates((await refreshGoal(app)).queueId)).toEqual(['saved']);
+  });
+
   it('cancels its unfinished jobs when it is ended', async () => {
     const { app, system, library } = await launchApp();
     library.addAsset(CLIP);

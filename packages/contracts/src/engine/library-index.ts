@@ -86,6 +86,8 @@ export interface LibraryIndex extends Subscribable {
   listItems(): readonly LibraryItem[];
   /** Loads these items' details ahead of the others. */
   loadDetails(assetIds: readonly string[]): Promise<void>;
+  /** Reads these items' details again, since cloud offload does not invalidate cached ones. */
+  refreshDetails(assetIds: readonly string[]): Promise<void>;
   /** Reads the headers of the local items among these. Results are cached by fingerprint. */
   inspectItems(assetIds: readonly string[], signal: CancellationSignal): Promise<void>;
 }

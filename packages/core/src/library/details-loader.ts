@@ -15,6 +15,8 @@ export interface DetailsLoader {
     signal: CancellationSignal,
     onBatch: () => void,
   ): Promise<void>;
+  /** Reads the details of these entries, cached or not. */
+  refreshDetails(entries: readonly IndexEntry[], signal: CancellationSignal): Promise<void>;
   /** Puts freshly read details into the table and the cache. */
   applyDetails(entry: IndexEntry, details: AssetDetails): void;
 }
@@ -37,6 +39,12 @@ export function createDetailsLoader(
 
   return {
     applyDetails,
+    async refreshDetails(entries, signal) {
+      for (let start = 0; start < entries.length && !signal.aborted; start += BATCH_SIZE) {
+        const batch = entries.slice(start, start + BATCH_SIZE);
+        await loadBatch(new Map(batch.map((entry) => [entry.id, entry])));
+      }
+    },
     async loadDetails(entries, signal, onBatch) {
       const slicer = createTimeSlicer();
       let index = 0;

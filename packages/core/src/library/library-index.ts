@@ -145,6 +145,10 @@ export function createLibraryIndex(
     async loadDetails(assetIds) {
       await detailsLoader.loadDetails(await findEntries(assetIds), sync.getSignal(), publishItems);
     },
+    async refreshDetails(assetIds) {
+      await detailsLoader.refreshDetails(await findEntries(assetIds), sync.getSignal());
+      publishItems();
+    },
     async inspectItems(assetIds, signal) {
       await inspectEntries(await findEntries(assetIds), signal, publishItems);
     },

@@ -1,11 +1,13 @@
 import {
   LIMITS,
+  type Preset,
   type SpaceCandidate,
   type SpacePlan,
   type SpaceRequest,
   type SpaceSurvey,
 } from '@pare/contracts';
 
+import { AUTO_MAX_SOURCE_SHARE } from '../planning';
 import { getRequiredBytes } from '../queue';
 
 /** Room for a copy that comes out larger than estimated. Photo estimates miss by about this much. */
@@ -19,6 +21,12 @@ interface RoundSelection extends Pick<SpacePlan, 'savingBytes' | 'encodeSec'> {
   remainingCandidates: SpaceCandidate[];
 }
 
+/** Auto may use up to its cap, whatever the estimate, and a job checks the free space for that. */
+function getMaxCopyBytes({ sourceBytes, savingBytes }: SpaceCandidate, preset: Preset): number {
+  const autoCapBytes = preset.targetMode === 'auto' ? sourceBytes * AUTO_MAX_SOURCE_SHARE : 0;
+  return Math.max((sourceBytes - savingBytes) * ESTIMATE_MARGIN, autoCapBytes);
+}
+
 /**
  * The largest savings that reach `targetBytes` are the fewest items that do. A round takes those of
  * them that fit. Only when none fits does it go on to smaller items, to make room for them.
@@ -27,6 +35,7 @@ function selectRound(
   candidates: readonly SpaceCandidate[],
   targetBytes: number,
   freeBytes: number,
+  preset: Preset,
 ): RoundSelection {
   const { maxJobsPerQueue } = LIMITS;
   const round: SpaceCandidate[] = [];
@@ -41,7 +50,7 @@ function selectRound(
 
   while (index < candidates.length && usedBytes < maxUsedBytes && round.length < maxJobsPerQueue) {
     const candidate = candidates[index++];
-    const copyBytes = (candidate.sourceBytes - candidate.savingBytes) * ESTIMATE_MARGIN;
+    const copyBytes = getMaxCopyBytes(candidate, preset);
     if (getRequiredBytes(copyBytes) <= freeBytes - usedBytes) {
       round.push(candidate);
       usedBytes += copyBytes;
@@ -68,7 +77,7 @@ function selectRound(
 
 export function createPlan(
   { targetBytes, includeFavorites }: SpaceRequest,
-  { candidates }: Pick<SpaceSurvey, 'candidates'>,
+  { candidates, preset }: SpaceSurvey,
   freeBytes: number | null,
 ): SpacePlan {
   const rounds: SpaceCandidate[][] = [];
@@ -81,6 +90,7 @@ export function createPlan(
       unplanned,
       targetBytes - savingBytes,
       (freeBytes ?? Infinity) + savingBytes,
+      preset,
     );
     if (selection.round.length === 0) {
       const shortfall = unplanned.length > 0 ? 'not-enough-space' : 'too-few-items';

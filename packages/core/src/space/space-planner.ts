@@ -8,6 +8,7 @@ import {
   type QueueService,
   type Services,
   type SettingsService,
+  type SpaceCandidate,
   type SpaceSurvey,
   type SpacePlanner,
   type SpaceRequest,
@@ -26,6 +27,9 @@ const MIN_SURVEY_INTERVAL_MS = 2000;
 /** Before a round starts, its largest items are inspected, and replaced if they do not qualify. */
 const INSPECTED_ITEMS_PER_PASS = 100;
 const INSPECTION_PASS_COUNT = 3;
+
+/** Refreshed along with a round, so that a small round needs no survey for each offloaded item. */
+const REFRESHED_REPLACEMENT_COUNT = 100;
 
 interface SpacePlannerDependencies {
   services: Services;
@@ -84,12 +88,31 @@ export function createSpacePlanner(
     );
   }
 
-  /** Cached details do not show that an item has since moved to the cloud, or that it is HDR. */
+  /** Plans until every item is in `refreshedIds`: cached details do not show a cloud offload. */
+  async function selectLocalAssetIds(
+    request: SpaceRequest,
+    refreshedIds: Set<string>,
+  ): Promise<string[]> {
+    await surveyTask.runNow();
+    if (!survey) return [];
+    const round = createPlan(request, survey, freeBytes).rounds[0] ?? [];
+    const isStale = ({ assetId }: SpaceCandidate): boolean => !refreshedIds.has(assetId);
+    if (!round.some(isStale)) return round.map(({ assetId }) => assetId);
+
+    const replacements = survey.candidates.filter(isStale).slice(0, REFRESHED_REPLACEMENT_COUNT);
+    const staleIds = [...new Set([...round.filter(isStale), ...replacements])].map(
+      ({ assetId }) => assetId,
+    );
+    await libraryIndex.refreshDetails(staleIds);
+    staleIds.forEach((assetId) => refreshedIds.add(assetId));
+    return selectLocalAssetIds(request, refreshedIds);
+  }
+
+  /** Details do not show every reason to skip an item, such as a gain map. */
   async function selectRoundAssetIds(request: SpaceRequest): Promise<string[]> {
+    const refreshedIds = new Set<string>();
     for (let pass = 0; ; pass++) {
-      await surveyTask.runNow();
-      const round = (survey && createPlan(request, survey, freeBytes).rounds[0]) ?? [];
-      const assetIds = round.map(({ assetId }) => assetId);
+      const assetIds = await selectLocalAssetIds(request, refreshedIds);
       const uninspectedIds = assetIds
         .slice(0, INSPECTED_ITEMS_PER_PASS)
         .filter((assetId) => !libraryIndex.getItem(assetId)?.inspection);
