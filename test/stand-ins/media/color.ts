@@ -1,5 +1,5 @@
 import type { HdrTransfer, VideoColor } from '@pare/contracts';
-import { buildBox, encodeUint16 } from './bytes';
+import { buildBox, encodeInt16 } from '../../file-builders/bytes';
 
 const HDR_TRANSFER_CODES = { pq: 16, hlg: 18 };
 
@@ -11,5 +11,5 @@ export function getVideoColor(hdrTransfer: HdrTransfer | null): VideoColor {
 
 export function buildColorBox({ primaries, transfer, matrix, isFullRange }: VideoColor): Buffer {
   const rangeFlag = isFullRange ? 0x80 : 0;
-  return buildBox('colr', 'nclx', encodeUint16(primaries, transfer, matrix), [rangeFlag]);
+  return buildBox('colr', 'nclx', encodeInt16(primaries, transfer, matrix), [rangeFlag]);
 }

@@ -1,13 +1,11 @@
 import {
   buildBox,
   buildFullBox,
-  buildHandlerBox,
-  buildMediaDataHeader,
-  encodeUint16,
-  encodeUint32,
+  encodeInt16,
+  encodeInt32,
   joinBytes,
-  MEDIA_DATA_HEADER_BYTES,
-} from './bytes';
+} from '../../file-builders/bytes';
+import { buildHandlerBox, buildMediaDataHeader, MEDIA_DATA_HEADER_BYTES } from './boxes';
 import { buildColorBox, getVideoColor } from './color';
 import { serializeContent } from './content';
 import { createMemoryFile, type MemoryFile } from './memory-file';
@@ -23,7 +21,7 @@ interface Item {
 
 const PRIMARY_ITEM_ID = 1;
 const SRGB_COLOR = { primaries: 1, transfer: 13, matrix: 6, isFullRange: true };
-const FILE_TYPE_BOX = buildBox('ftyp', 'heic', encodeUint32(0), 'mif1heic');
+const FILE_TYPE_BOX = buildBox('ftyp', 'heic', encodeInt32(0), 'mif1heic');
 
 export function buildHeicFile(spec: PhotoSpec): MemoryFile {
   const items = createItems(spec);
@@ -40,7 +38,7 @@ export function buildHeicFile(spec: PhotoSpec): MemoryFile {
 function createItems(spec: PhotoSpec): Item[] {
   const { contentId, displaySize, isTransparent, hdrTransfer } = spec;
   const bitDepth = hdrTransfer ? 10 : 8;
-  const sizeProperty = buildFullBox('ispe', encodeUint32(displaySize.width, displaySize.height));
+  const sizeProperty = buildFullBox('ispe', encodeInt32(displaySize.width, displaySize.height));
   const auxiliaryTypes = [
     ...(isTransparent ? ['urn:mpeg:hevc:2015:auxid:1'] : []),
     ...(spec.hasDepth ? ['urn:mpeg:hevc:2015:auxid:2'] : []),
@@ -61,7 +59,7 @@ function createItems(spec: PhotoSpec): Item[] {
       type: 'Exif',
       referenceType: 'cdsc',
       properties: [],
-      data: joinBytes(encodeUint32(0), spec.exif),
+      data: joinBytes(encodeInt32(0), spec.exif),
     },
     ...auxiliaryTypes.map((auxiliaryType): Item => ({
       type: 'hvc1',
@@ -75,32 +73,32 @@ function createItems(spec: PhotoSpec): Item[] {
 /** An item's id is its index plus 1. */
 function buildMetaBox(items: Item[], dataOffset: number): Buffer {
   const entries = items.map(({ type }, index) =>
-    buildBox('infe', [2, 0, 0, 0], encodeUint16(index + 1, 0), type, [0]),
+    buildBox('infe', [2, 0, 0, 0], encodeInt16(index + 1, 0), type, [0]),
   );
   const references = items.map(({ referenceType }, index) =>
-    referenceType ? buildBox(referenceType, encodeUint16(index + 1, 1, PRIMARY_ITEM_ID)) : [],
+    referenceType ? buildBox(referenceType, encodeInt16(index + 1, 1, PRIMARY_ITEM_ID)) : [],
   );
   const properties = [...new Set(items.flatMap((item) => item.properties))];
   const associations = items.map((item, index) => [
-    ...encodeUint16(index + 1),
+    encodeInt16(index + 1),
     item.properties.length,
     ...item.properties.map((property) => properties.indexOf(property) + 1),
   ]);
   const locations = items.map(({ data }, index) => {
     const offset = items.slice(0, index).reduce((sum, item) => sum + item.data.length, dataOffset);
-    return [...encodeUint16(index + 1, 0, 1), ...encodeUint32(offset, data.length)];
+    return [encodeInt16(index + 1, 0, 1), encodeInt32(offset, data.length)];
   });
   return buildFullBox(
     'meta',
     buildHandlerBox('pict'),
-    buildFullBox('pitm', encodeUint16(PRIMARY_ITEM_ID)),
-    buildFullBox('iinf', encodeUint16(items.length), ...entries),
+    buildFullBox('pitm', encodeInt16(PRIMARY_ITEM_ID)),
+    buildFullBox('iinf', encodeInt16(items.length), ...entries),
     buildFullBox('iref', ...references),
     buildBox(
       'iprp',
       buildBox('ipco', ...properties),
-      buildFullBox('ipma', encodeUint32(items.length), ...associations),
+      buildFullBox('ipma', encodeInt32(items.length), ...associations),
     ),
-    buildFullBox('iloc', [0x44, 0], encodeUint16(items.length), ...locations),
+    buildFullBox('iloc', [0x44, 0], encodeInt16(items.length), ...locations),
   );
 }

@@ -1,5 +1,6 @@
 import type { PixelSize } from '@pare/contracts';
-import { type BytePart, encodeUint16, encodeUint32, joinBytes } from './bytes';
+import { encodeInt16, encodeInt32, joinBytes } from '../../file-builders/bytes';
+import { buildSegment } from '../../file-builders/jpeg';
 import { serializeContent } from './content';
 import { createMemoryFile, type MemoryFile } from './memory-file';
 import type { PhotoSpec } from './photo-spec';
@@ -28,15 +29,10 @@ export function buildJpegFile(spec: PhotoSpec): MemoryFile {
   return createMemoryFile(head, spec.bytes, joinBytes(END_OF_IMAGE, gainMap));
 }
 
-function buildSegment(marker: number, ...parts: BytePart[]): Buffer {
-  const body = joinBytes(...parts);
-  return joinBytes([0xff, marker], encodeUint16(body.length + 2), body);
-}
-
 function buildFrameAndScanHeaders({ width, height }: PixelSize): Buffer {
   const components = [3, 1, 0x22, 0, 2, 0x11, 1, 3, 0x11, 1];
   return joinBytes(
-    buildSegment(MARKERS.frame, [8], encodeUint16(height, width), components),
+    buildSegment(MARKERS.frame, [8], encodeInt16(height, width), components),
     buildSegment(MARKERS.scan, [3, 1, 0, 2, 0x11, 3, 0x11, 0, 63, 0]),
   );
 }
@@ -53,11 +49,11 @@ function buildGainMapImage(): Buffer {
 function buildImageIndex(primaryBytes: number, gainMapBytes: number): Buffer {
   return buildSegment(
     MARKERS.app2,
-    joinBytes('MPF\0MM\0*', encodeUint32(8), encodeUint16(3)),
-    joinBytes(encodeUint16(0xb000, 7), encodeUint32(4), '0100'),
-    joinBytes(encodeUint16(0xb001, 4), encodeUint32(1, 2)),
-    joinBytes(encodeUint16(0xb002, 7), encodeUint32(32, 50, 0)),
-    encodeUint32(0x030000, primaryBytes, 0, 0),
-    encodeUint32(0, gainMapBytes, primaryBytes - IMAGE_INDEX_ORIGIN, 0),
+    joinBytes('MPF\0MM\0*', encodeInt32(8), encodeInt16(3)),
+    joinBytes(encodeInt16(0xb000, 7), encodeInt32(4), '0100'),
+    joinBytes(encodeInt16(0xb001, 4), encodeInt32(1, 2)),
+    joinBytes(encodeInt16(0xb002, 7), encodeInt32(32, 50, 0)),
+    encodeInt32(0x030000, primaryBytes, 0, 0),
+    encodeInt32(0, gainMapBytes, primaryBytes - IMAGE_INDEX_ORIGIN, 0),
   );
 }

@@ -1,6 +1,6 @@
-import { crc32 } from 'node:zlib';
 import { PNG } from 'pngjs';
-import { encodeUint32, joinBytes } from './bytes';
+import { encodeInt32, joinBytes } from '../../file-builders/bytes';
+import { buildChunk } from '../../file-builders/png';
 import { createMemoryFile, type MemoryFile } from './memory-file';
 import type { PhotoSpec } from './photo-spec';
 
@@ -14,15 +14,12 @@ const HEADER_CHUNK_END = 33;
 /** A real, uncompressed PNG, which leaves the lossless optimizer something to save. */
 export function buildPngFile(spec: PngSpec): MemoryFile {
   const image = new PNG(spec.displaySize);
-  image.data.fill(Buffer.from(encodeUint32((spec.contentId << 8) | 0xff)));
+  image.data.fill(Buffer.from(encodeInt32((spec.contentId << 8) | 0xff)));
   if (spec.isTransparent) image.data[image.data.length - 1] = 0;
   const png = PNG.sync.write(image, { deflateLevel: 0, filterType: 0 });
-  const exifChunk = joinBytes('eXIf', spec.exif);
   const head = joinBytes(
     png.subarray(0, HEADER_CHUNK_END),
-    encodeUint32(spec.exif.length),
-    exifChunk,
-    encodeUint32(crc32(exifChunk)),
+    buildChunk('eXIf', spec.exif),
     png.subarray(HEADER_CHUNK_END),
   );
   return createMemoryFile(head, spec.bytes);

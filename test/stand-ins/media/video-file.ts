@@ -3,14 +3,12 @@ import { createQuickTimeTags } from '@pare/formats';
 import {
   buildBox,
   buildFullBox,
-  buildHandlerBox,
-  buildMediaDataHeader,
-  encodeUint16,
-  encodeUint32,
-  encodeUint64,
+  encodeInt16,
+  encodeInt32,
+  encodeInt64,
   joinBytes,
-  MEDIA_DATA_HEADER_BYTES,
-} from './bytes';
+} from '../../file-builders/bytes';
+import { buildHandlerBox, buildMediaDataHeader, MEDIA_DATA_HEADER_BYTES } from './boxes';
 import { buildColorBox } from './color';
 import { serializeContent } from './content';
 import { createMemoryFile, type MemoryFile } from './memory-file';
@@ -44,7 +42,7 @@ export const VIDEO_HEADER_BYTES = 4096;
 
 const TIMESCALE = 48_000;
 const AUDIO_PACKETS_PER_SEC = 50;
-const IDENTITY_MATRIX = encodeUint32(0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000);
+const IDENTITY_MATRIX = encodeInt32(0x10000, 0, 0, 0, 0x10000, 0, 0, 0, 0x40000000);
 const TRACK_ENABLED_FLAGS = 3;
 
 export function buildVideoFile(spec: VideoSpec): MemoryFile {
@@ -52,7 +50,7 @@ export function buildVideoFile(spec: VideoSpec): MemoryFile {
   const frameCount = Math.max(1, Math.round(durationSec * spec.framesPerSec));
   const brand = spec.container === 'mov' ? 'qt  ' : 'mp42';
   const boxes = joinBytes(
-    buildBox('ftyp', brand, encodeUint32(0), brand),
+    buildBox('ftyp', brand, encodeInt32(0), brand),
     buildMovieBox(spec, createTracks(spec, frameCount)),
   );
   const timeline = { frameCount, durationSec };
@@ -94,11 +92,11 @@ function buildMovieBox(spec: VideoSpec, tracks: Track[]): Buffer {
     'moov',
     buildFullBox(
       'mvhd',
-      encodeUint32(0, 0, TIMESCALE, Math.round(spec.durationSec * TIMESCALE)),
-      encodeUint32(0x10000, 0x1000000, 0, 0),
+      encodeInt32(0, 0, TIMESCALE, Math.round(spec.durationSec * TIMESCALE)),
+      encodeInt32(0x10000, 0x1000000, 0, 0),
       IDENTITY_MATRIX,
       Buffer.alloc(24),
-      encodeUint32(tracks.length + 1),
+      encodeInt32(tracks.length + 1),
     ),
     ...tracks.map((track, index) => {
       const chunkOffset = VIDEO_HEADER_BYTES + sumTrackBytes(tracks.slice(0, index));
@@ -120,24 +118,24 @@ function buildTrackBox(
     track.handlerType === 'vide' ? spec.displaySize : { width: 0, height: 0 };
   const sampleTable = buildBox(
     'stbl',
-    buildFullBox('stsd', encodeUint32(1), track.sampleEntry),
-    buildFullBox('stts', encodeUint32(1, track.sampleCount, sampleDuration)),
-    buildFullBox('stsc', encodeUint32(1, 1, track.sampleCount, 1)),
-    buildFullBox('stsz', encodeUint32(track.sampleBytes, track.sampleCount)),
-    buildFullBox('co64', encodeUint32(1), encodeUint64(chunkOffset)),
+    buildFullBox('stsd', encodeInt32(1), track.sampleEntry),
+    buildFullBox('stts', encodeInt32(1, track.sampleCount, sampleDuration)),
+    buildFullBox('stsc', encodeInt32(1, 1, track.sampleCount, 1)),
+    buildFullBox('stsz', encodeInt32(track.sampleBytes, track.sampleCount)),
+    buildFullBox('co64', encodeInt32(1), encodeInt64(chunkOffset)),
   );
   return buildBox(
     'trak',
     buildBox(
       'tkhd',
-      encodeUint32(TRACK_ENABLED_FLAGS, 0, 0, trackId, 0, duration),
+      encodeInt32(TRACK_ENABLED_FLAGS, 0, 0, trackId, 0, duration),
       Buffer.alloc(16),
       IDENTITY_MATRIX,
-      encodeUint16(width, 0, height, 0),
+      encodeInt16(width, 0, height, 0),
     ),
     buildBox(
       'mdia',
-      buildFullBox('mdhd', encodeUint32(0, 0, TIMESCALE, duration, 0)),
+      buildFullBox('mdhd', encodeInt32(0, 0, TIMESCALE, duration, 0)),
       buildHandlerBox(track.handlerType),
       buildBox('minf', sampleTable),
     ),
@@ -153,10 +151,10 @@ function buildVideoSampleEntry(spec: VideoSpec): Buffer {
       : buildBox('avcC', [1, 100, 0, 40, 0xff, 0xe0, 0]);
   return buildBox(
     spec.codec === 'hevc' ? 'hvc1' : 'avc1',
-    encodeUint32(0, 1, 0, 0, 0, 0),
-    encodeUint16(spec.displaySize.width, spec.displaySize.height, 72, 0, 72, 0, 0, 0, 1),
+    encodeInt32(0, 1, 0, 0, 0, 0),
+    encodeInt16(spec.displaySize.width, spec.displaySize.height, 72, 0, 72, 0, 0, 0, 1),
     Buffer.alloc(32),
-    encodeUint16(24, 0xffff),
+    encodeInt16(24, 0xffff),
     configuration,
     buildColorBox(spec.color),
     spec.hasDolbyVision ? buildBox('dvvC', [1, 0, 0x10, 0x25, 0x40], Buffer.alloc(19)) : [],
@@ -165,11 +163,14 @@ function buildVideoSampleEntry(spec: VideoSpec): Buffer {
 }
 
 function buildAudioSampleEntry({ bitsPerSec, channelCount, sampleRateHz }: AacTrack): Buffer {
-  const aacDescriptor = [4, 13, 0x40, 0x15, 0, 0, 0, ...encodeUint32(bitsPerSec, bitsPerSec)];
+  const aacDescriptor = joinBytes(
+    [4, 13, 0x40, 0x15, 0, 0, 0],
+    encodeInt32(bitsPerSec, bitsPerSec),
+  );
   return buildBox(
     'mp4a',
-    encodeUint32(0, 1, 0, 0),
-    encodeUint16(channelCount, 16, 0, 0, sampleRateHz, 0),
+    encodeInt32(0, 1, 0, 0),
+    encodeInt16(channelCount, 16, 0, 0, sampleRateHz, 0),
     buildFullBox('esds', [3, 3 + aacDescriptor.length, 0, 0, 0], aacDescriptor),
   );
 }
@@ -177,14 +178,14 @@ function buildAudioSampleEntry({ bitsPerSec, channelCount, sampleRateHz }: AacTr
 function buildMetadataBox({ metadata }: VideoSpec): Buffer {
   const entries = createQuickTimeTags(metadata);
   const items = entries.map(({ text }, index) => {
-    const keyIndex = String.fromCharCode(...encodeUint32(index + 1));
-    return buildBox(keyIndex, buildBox('data', encodeUint32(1, 0), Buffer.from(text)));
+    const keyIndex = String.fromCharCode(...encodeInt32(index + 1));
+    return buildBox(keyIndex, buildBox('data', encodeInt32(1, 0), Buffer.from(text)));
   });
   const keys = entries.map(({ key }) => buildBox('mdta', key));
   return buildBox(
     'meta',
     buildHandlerBox('mdta'),
-    buildFullBox('keys', encodeUint32(keys.length), ...keys),
+    buildFullBox('keys', encodeInt32(keys.length), ...keys),
     buildBox('ilst', ...items),
   );
 }

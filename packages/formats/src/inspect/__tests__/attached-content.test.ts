@@ -2,18 +2,23 @@ import { describe, expect, it } from 'vitest';
 import {
   buildBox,
   buildSamsungTrailer,
+  type BytePart,
   createPadding,
+  encodeInt32,
+  encodeInt8,
   joinBytes,
-  type Part,
-  toInt32,
-  toInt8,
-} from './builders/bytes';
-import { AV1_CONFIG, HEVC_CONFIG } from './builders/codec-configs';
-import { buildHeif } from './builders/heif';
-import { buildJpeg, buildXmpSegment, EMBEDDED_VIDEO } from './builders/jpeg';
-import { buildMovieBox, buildMp4, buildVideoEntry, FILE_TYPE_BOX } from './builders/mp4';
+} from '../../../../../test/file-builders/bytes';
+import { AV1_CONFIG, HEVC_CONFIG } from '../../../../../test/file-builders/codec-configs';
+import { buildHeif } from '../../../../../test/file-builders/heif';
+import { buildJpeg, buildXmpSegment, EMBEDDED_VIDEO } from '../../../../../test/file-builders/jpeg';
+import {
+  buildMovieBox,
+  buildMp4,
+  buildVideoEntry,
+  FILE_TYPE_BOX,
+} from '../../../../../test/file-builders/mp4';
+import { buildElement, buildWebm } from '../../../../../test/file-builders/webm';
 import { inspectBytes, inspectImageBytes } from './builders/sources';
-import { buildElement, buildWebm } from './builders/webm';
 
 const SPHERICAL_UUID = Buffer.from('ffcc8263f8554a938814587a02521fdd', 'hex');
 const HDR10_PLUS_MESSAGE = Buffer.from('b5003c00010401', 'hex');
@@ -21,19 +26,19 @@ const OTHER_MESSAGE = Buffer.from('b5003144544731', 'hex');
 
 const buildXmpJpeg = (xmp: string) => buildJpeg(buildXmpSegment(xmp));
 
-async function listFlags(...parts: Part[]) {
+async function listFlags(...parts: BytePart[]) {
   const entries = Object.entries(await inspectBytes(parts));
   return entries.filter(([, value]) => value === true).map(([name]) => name);
 }
 
-function buildClip(entryBox: Part, firstSample: Part = []) {
+function buildClip(entryBox: BytePart, firstSample: BytePart = []) {
   const movieBox = buildMovieBox({ tracks: [{ sampleEntry: buildVideoEntry('hvc1', entryBox) }] });
   return [FILE_TYPE_BOX, buildBox('mdat', firstSample, createPadding(600)), movieBox];
 }
 
 function buildUserDataSei(message: Uint8Array) {
-  const unit = joinBytes(toInt8(0x4e, 1, 4, message.length), message, toInt8(0x80));
-  return [toInt32(unit.length), unit];
+  const unit = joinBytes(encodeInt8(0x4e, 1, 4, message.length), message, encodeInt8(0x80));
+  return [encodeInt32(unit.length), unit];
 }
 
 function buildSphericalClip(xml: string) {
@@ -71,8 +76,8 @@ describe('what a photo holds beside its picture', () => {
   });
 
   describe.each([
-    ['JPEG', (trailer: Part) => [buildJpeg(), trailer]],
-    ['HEIC', (trailer: Part) => [buildHeif(), buildBox('sefd', trailer)]],
+    ['JPEG', (trailer: BytePart) => [buildJpeg(), trailer]],
+    ['HEIC', (trailer: BytePart) => [buildHeif(), buildBox('sefd', trailer)]],
   ])('in the Samsung trailer of a %s', (_, appendTrailer) => {
     it.each([
       ['SoundShot_000', ['hasSoundClip'], 0x0100],
@@ -95,7 +100,7 @@ describe('what a photo holds beside its picture', () => {
 });
 
 describe('what a video holds beside its picture and sound', () => {
-  const chapterReference = buildBox('tref', buildBox('chap', toInt32(2)));
+  const chapterReference = buildBox('tref', buildBox('chap', encodeInt32(2)));
 
   it.each([
     ['an sv3d box', ['isSpherical'], buildClip(buildBox('sv3d'))],
@@ -108,7 +113,7 @@ describe('what a video holds beside its picture and sound', () => {
     [
       'a WebM projection',
       ['isSpherical'],
-      buildWebm({ videoElements: buildElement('7670', buildElement('7671', toInt8(1))) }),
+      buildWebm({ videoElements: buildElement('7670', buildElement('7671', encodeInt8(1))) }),
     ],
     [
       'HDR10+ before other HEVC user data',
@@ -119,7 +124,7 @@ describe('what a video holds beside its picture and sound', () => {
     [
       'HDR10+ in AV1',
       ['hasHdr10Plus'],
-      buildClip(AV1_CONFIG, [toInt8(0x2a, 8, 4), HDR10_PLUS_MESSAGE]),
+      buildClip(AV1_CONFIG, [encodeInt8(0x2a, 8, 4), HDR10_PLUS_MESSAGE]),
     ],
     ['Apple Log', ['hasLogTransfer'], buildClip(buildBox('logs', 'com.apple.rec2020.apple-log'))],
     ['a subtitle track', ['hasSubtitles'], buildMp4({ tracks: [{}, { handler: 'sbtl' }] })],

@@ -2,30 +2,38 @@ import { type MediaInfo, PareError } from '@pare/contracts';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { assertCompleteJpegScan, inspectMedia, probeSoundContent } from '..';
-import { buildExifBlock, createMp4DatePatches, replaceJpegExif } from '../../metadata';
-import { buildBmp } from './builders/bmp';
+import { buildBmp } from '../../../../../test/file-builders/bmp';
 import {
   buildBox,
   buildSamsungTrailer,
+  encodeInt32,
+  encodeInt32Le,
+  encodeInt8,
   joinBytes,
-  toInt32,
-  toInt32Le,
-  toInt8,
-} from './builders/bytes';
-import { AV1_CONFIG, H264_CONFIG, HEVC_CONFIG } from './builders/codec-configs';
-import { createPicture } from './builders/encoded-images';
-import { buildEntityGroup, buildHeif } from './builders/heif';
-import { buildExifSegment, buildJpeg, buildMultiPictureJpeg } from './builders/jpeg';
+} from '../../../../../test/file-builders/bytes';
+import {
+  AV1_CONFIG,
+  H264_CONFIG,
+  HEVC_CONFIG,
+} from '../../../../../test/file-builders/codec-configs';
+import { createPicture } from '../../../../../test/file-builders/encoded-images';
+import { buildEntityGroup, buildHeif } from '../../../../../test/file-builders/heif';
+import {
+  buildExifSegment,
+  buildJpeg,
+  buildMultiPictureJpeg,
+} from '../../../../../test/file-builders/jpeg';
 import {
   buildFragmentedMp4,
   buildKeyedMetadata,
   buildMovieBox,
   buildVideoEntry,
   FILE_TYPE_BOX,
-} from './builders/mp4';
+} from '../../../../../test/file-builders/mp4';
+import { buildCameraExif } from '../../../../../test/file-builders/tiff';
+import { buildWebm } from '../../../../../test/file-builders/webm';
+import { buildExifBlock, createMp4DatePatches, replaceJpegExif } from '../../metadata';
 import { createRecordingSource, inspectBytes } from './builders/sources';
-import { buildCameraExif } from './builders/tiff';
-import { buildWebm } from './builders/webm';
 
 const SEED = 1;
 const RUN_COUNT = 300;
@@ -93,7 +101,7 @@ function createMutationArbitrary(original: Uint8Array) {
   const word = fc.constantFrom(0, 1, 7, 0x00ffffff, 0x7fffffff, 0x80000000, 0xffffffff);
   const patch = fc.record({
     offset: fc.noBias(fc.nat(original.length - 4)),
-    bytes: fc.oneof(fc.nat(255).map(toInt8), word.map(toInt32), word.map(toInt32Le)),
+    bytes: fc.oneof(fc.nat(255).map(encodeInt8), word.map(encodeInt32), word.map(encodeInt32Le)),
   });
   return fc.array(patch, { minLength: 1, maxLength: 4 }).map((patches) => {
     const mutated = new Uint8Array(original);

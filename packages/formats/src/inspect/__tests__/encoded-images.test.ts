@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildBmp } from './builders/bmp';
-import { createFramePair, createPicture } from './builders/encoded-images';
+import { buildBmp } from '../../../../../test/file-builders/bmp';
+import { createFramePair, createPicture } from '../../../../../test/file-builders/encoded-images';
 import { inspectImageBytes } from './builders/sources';
 
 const displaySize = { width: 41, height: 30 };

@@ -1,16 +1,28 @@
 import { describe, expect, it } from 'vitest';
-import { buildBox, buildFullBox, joinBytes, toInt32, toInt8 } from './builders/bytes';
-import { buildColorBox, buildEntityGroup, buildHeif, SIZE_PROPERTY } from './builders/heif';
-import { EMBEDDED_VIDEO } from './builders/jpeg';
-import { buildMovieBox, buildMp4 } from './builders/mp4';
+import {
+  buildBox,
+  buildFullBox,
+  encodeInt32,
+  encodeInt8,
+  joinBytes,
+} from '../../../../../test/file-builders/bytes';
+import {
+  buildColorBox,
+  buildEntityGroup,
+  buildHeif,
+  SIZE_PROPERTY,
+} from '../../../../../test/file-builders/heif';
+import { EMBEDDED_VIDEO } from '../../../../../test/file-builders/jpeg';
+import { buildMovieBox, buildMp4 } from '../../../../../test/file-builders/mp4';
+import { buildCameraExif } from '../../../../../test/file-builders/tiff';
 import { inspectImageBytes } from './builders/sources';
-import { buildCameraExif } from './builders/tiff';
 
-const buildRotation = (anticlockwiseTurns: number) => buildBox('irot', toInt8(anticlockwiseTurns));
-const TOP_BOTTOM_MIRROR = buildBox('imir', toInt8(0));
-const LEFT_RIGHT_MIRROR = buildBox('imir', toInt8(1));
+const buildRotation = (anticlockwiseTurns: number) =>
+  buildBox('irot', encodeInt8(anticlockwiseTurns));
+const TOP_BOTTOM_MIRROR = buildBox('imir', encodeInt8(0));
+const LEFT_RIGHT_MIRROR = buildBox('imir', encodeInt8(1));
 const PQ_COLOR = buildColorBox(9, 16, 9);
-const EXIF_ITEM = { type: 'Exif', data: joinBytes(toInt32(6), 'Exif\0\0', buildCameraExif()) };
+const EXIF_ITEM = { type: 'Exif', data: joinBytes(encodeInt32(6), 'Exif\0\0', buildCameraExif()) };
 
 function inspectWithProperties(...properties: Uint8Array[]) {
   return inspectImageBytes(buildHeif([{ properties: [SIZE_PROPERTY, ...properties] }]));
@@ -31,7 +43,7 @@ describe('HEIF geometry', () => {
   });
 
   it('crops before it rotates', async () => {
-    const aperture = buildBox('clap', toInt32(399, 1, 201, 1, 0, 1, 0, 1));
+    const aperture = buildBox('clap', encodeInt32(399, 1, 201, 1, 0, 1, 0, 1));
     const info = await inspectWithProperties(aperture, buildRotation(3));
     expect(info.displaySize).toEqual({ width: 201, height: 399 });
   });
@@ -44,7 +56,7 @@ describe('HEIF geometry', () => {
 
 describe('HEIF colour', () => {
   it("takes a grid's size from the grid and its colour from the tiles", async () => {
-    const tile = { properties: [buildFullBox('ispe', toInt32(200, 300)), PQ_COLOR] };
+    const tile = { properties: [buildFullBox('ispe', encodeInt32(200, 300)), PQ_COLOR] };
     const info = await inspectImageBytes(
       buildHeif([{ type: 'grid', references: { dimg: [2, 3] } }, tile, tile]),
     );
@@ -57,7 +69,7 @@ describe('HEIF colour', () => {
 
   it('does not take 10 bits in a wide gamut for HDR', async () => {
     const info = await inspectWithProperties(
-      buildFullBox('pixi', toInt8(3, 10, 10, 10)),
+      buildFullBox('pixi', encodeInt8(3, 10, 10, 10)),
       buildColorBox(12, 13, 6),
     );
     expect(info).toMatchObject({ bitDepth: 10, colorProfile: 'display-p3', hdrTransfer: null });
@@ -87,7 +99,7 @@ describe('HEIF content', () => {
 
   it("finds the stereo pair beside a vendor's group, as in an iPhone's spatial photo", async () => {
     const vendorGroup = buildBox('uuid', '\xff'.repeat(16));
-    const groups = buildBox('grpl', vendorGroup, buildFullBox('ster', toInt32(9, 2, 1, 2)));
+    const groups = buildBox('grpl', vendorGroup, buildFullBox('ster', encodeInt32(9, 2, 1, 2)));
     expect((await inspectImageBytes(buildHeif([{}, {}], groups))).isSpatial).toBe(true);
   });
 
@@ -112,7 +124,7 @@ describe('HEIF content', () => {
 
   it('reports a sequence without a still item as animated', async () => {
     const info = await inspectImageBytes(
-      buildBox('ftyp', 'avis', toInt32(0), 'msf1'),
+      buildBox('ftyp', 'avis', encodeInt32(0), 'msf1'),
       buildMovieBox({ tracks: [{ handler: 'pict' }] }),
     );
     expect(info).toMatchObject({ format: 'avif', isAnimated: true });

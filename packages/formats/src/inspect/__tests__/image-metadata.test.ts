@@ -1,9 +1,25 @@
 import { describe, expect, it } from 'vitest';
+import {
+  type BytePart,
+  createPadding,
+  encodeInt32,
+  encodeInt8,
+  joinBytes,
+} from '../../../../../test/file-builders/bytes';
+import {
+  buildExifSegment,
+  buildJpeg,
+  buildSegment,
+  buildXmpSegment,
+} from '../../../../../test/file-builders/jpeg';
+import {
+  buildCameraExif,
+  buildTiff,
+  SANTIAGO_GPS,
+  TAG,
+} from '../../../../../test/file-builders/tiff';
 import { EXIF_TAG, IMAGE_TAG } from '../../containers/tiff-tags';
-import { createPadding, joinBytes, type Part, toInt32, toInt8 } from './builders/bytes';
-import { buildExifSegment, buildJpeg, buildSegment, buildXmpSegment } from './builders/jpeg';
 import { inspectImageBytes } from './builders/sources';
-import { buildCameraExif, buildTiff, SANTIAGO_GPS, TAG } from './builders/tiff';
 
 const SANTIAGO = { latitude: expect.closeTo(-33.86, 6), longitude: expect.closeTo(-70.65, 6) };
 
@@ -98,22 +114,26 @@ describe('photo metadata', () => {
 });
 
 describe('HDR in an ICC profile', () => {
-  function buildProfileSegment(tagName: string, tagBody: Part) {
+  function buildProfileSegment(tagName: string, tagBody: BytePart) {
     const body = joinBytes(tagBody);
     const header = [createPadding(16), 'RGB ', createPadding(108)];
     return buildSegment(
       0xe2,
       'ICC_PROFILE\0\x01\x01',
       header,
-      toInt32(1),
+      encodeInt32(1),
       tagName,
-      toInt32(144, body.length),
+      encodeInt32(144, body.length),
       body,
     );
   }
 
   it.each([
-    ['a cicp tag', buildProfileSegment('cicp', ['cicp', toInt32(0), toInt8(9, 18, 0, 1)]), 'hlg'],
+    [
+      'a cicp tag',
+      buildProfileSegment('cicp', ['cicp', encodeInt32(0), encodeInt8(9, 18, 0, 1)]),
+      'hlg',
+    ],
     [
       'a description',
       buildProfileSegment('desc', Buffer.from('Rec. ITU-R BT.2100 PQ', 'utf16le')),

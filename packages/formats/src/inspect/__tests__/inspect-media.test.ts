@@ -1,12 +1,12 @@
 import { PareError } from '@pare/contracts';
 import { describe, expect, it } from 'vitest';
 import { getAssetFlags, inspectMedia } from '..';
-import { buildBox, joinBytes, toInt32 } from './builders/bytes';
-import { buildColorBox, buildHeif } from './builders/heif';
-import { buildJpeg } from './builders/jpeg';
-import { buildMp4, buildVideoEntry } from './builders/mp4';
+import { buildBox, encodeInt32, joinBytes } from '../../../../../test/file-builders/bytes';
+import { buildColorBox, buildHeif } from '../../../../../test/file-builders/heif';
+import { buildJpeg } from '../../../../../test/file-builders/jpeg';
+import { buildMp4, buildVideoEntry } from '../../../../../test/file-builders/mp4';
+import { buildTiff, TAG } from '../../../../../test/file-builders/tiff';
 import { createRecordingSource, inspectBytes } from './builders/sources';
-import { buildTiff, TAG } from './builders/tiff';
 
 describe('inspectMedia', () => {
   it('rejects an empty file', async () => {
@@ -31,7 +31,7 @@ describe('inspectMedia', () => {
 
   it.each([
     ['CR2', joinBytes('II*\0\x10\0\0\0CR\x02\0')],
-    ['CR3', buildBox('ftyp', 'crx ', toInt32(1), 'crx isom')],
+    ['CR3', buildBox('ftyp', 'crx ', encodeInt32(1), 'crx isom')],
     ['CRW', joinBytes('II\x1a\0\0\0HEAPCCDR')],
     ['RAF', joinBytes('FUJIFILMCCD-RAW ', buildJpeg())],
     ['ORF', joinBytes('IIRO\x08\0\0\0')],

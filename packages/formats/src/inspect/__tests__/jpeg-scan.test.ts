@@ -1,9 +1,15 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { assertCompleteJpegScan } from '..';
+import {
+  type BytePart,
+  createPadding,
+  encodeInt16,
+  encodeInt8,
+  joinBytes,
+} from '../../../../../test/file-builders/bytes';
+import { buildSegment } from '../../../../../test/file-builders/jpeg';
 import { createMemorySource } from '../../binary/byte-source';
-import { createPadding, joinBytes, type Part, toInt16, toInt8 } from './builders/bytes';
-import { buildSegment } from './builders/jpeg';
 
 const END_MARKER = '\xff\xd9';
 
@@ -18,19 +24,19 @@ function createTexturedPicture() {
 
 /** Three grey blocks with a restart marker after each. Both tables have the one code `0`. */
 function buildRestartJpeg(data: string) {
-  const table = [toInt8(1), createPadding(16)];
+  const table = [encodeInt8(1), createPadding(16)];
   return [
     '\xff\xd8',
-    buildSegment(0xc0, toInt8(8), toInt16(8, 24), toInt8(1, 1, 0x11, 0)),
-    buildSegment(0xc4, toInt8(0), table, toInt8(0x10), table),
-    buildSegment(0xdd, toInt16(1)),
-    buildSegment(0xda, toInt8(1, 1, 0, 0, 63, 0)),
+    buildSegment(0xc0, encodeInt8(8), encodeInt16(8, 24), encodeInt8(1, 1, 0x11, 0)),
+    buildSegment(0xc4, encodeInt8(0), table, encodeInt8(0x10), table),
+    buildSegment(0xdd, encodeInt16(1)),
+    buildSegment(0xda, encodeInt8(1, 1, 0, 0, 63, 0)),
     data,
     END_MARKER,
   ];
 }
 
-function checkScan(...parts: Part[]) {
+function checkScan(...parts: BytePart[]) {
   return assertCompleteJpegScan(createMemorySource(joinBytes(parts)));
 }
 

@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { inspectMedia } from '..';
-import { buildSamsungTrailer, createPadding, joinBytes } from './builders/bytes';
+import {
+  buildSamsungTrailer,
+  createPadding,
+  joinBytes,
+} from '../../../../../test/file-builders/bytes';
 import {
   buildExifSegment,
   buildJpeg,
@@ -8,9 +12,9 @@ import {
   buildSegment,
   buildXmpSegment,
   EMBEDDED_VIDEO,
-} from './builders/jpeg';
+} from '../../../../../test/file-builders/jpeg';
+import { buildCameraExif, buildTiff, TAG } from '../../../../../test/file-builders/tiff';
 import { createRecordingSource, inspectImageBytes } from './builders/sources';
-import { buildCameraExif, buildTiff, TAG } from './builders/tiff';
 
 const buildXmpJpeg = (xmp: string) => buildJpeg(buildXmpSegment(xmp));
 

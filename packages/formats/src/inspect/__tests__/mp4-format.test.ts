@@ -3,14 +3,18 @@ import {
   buildBox,
   buildFullBox,
   buildSamsungTrailer,
+  type BytePart,
   createPadding,
+  encodeInt32,
+  encodeInt8,
   joinBytes,
-  type Part,
-  toInt32,
-  toInt8,
-} from './builders/bytes';
-import { AV1_CONFIG, H264_CONFIG, HEVC_CONFIG } from './builders/codec-configs';
-import { buildColorBox } from './builders/heif';
+} from '../../../../../test/file-builders/bytes';
+import {
+  AV1_CONFIG,
+  H264_CONFIG,
+  HEVC_CONFIG,
+} from '../../../../../test/file-builders/codec-configs';
+import { buildColorBox } from '../../../../../test/file-builders/heif';
 import {
   buildAacEntry,
   buildAudioEntry,
@@ -19,11 +23,11 @@ import {
   buildVideoEntry,
   FILE_TYPE_BOX,
   type TrackOptions,
-} from './builders/mp4';
+} from '../../../../../test/file-builders/mp4';
 import { inspectBytes, inspectVideoBytes } from './builders/sources';
 
 const inspectTracks = (...tracks: TrackOptions[]) => inspectVideoBytes(buildMp4({ tracks }));
-const inspectEntry = (...boxes: Part[]) =>
+const inspectEntry = (...boxes: BytePart[]) =>
   inspectTracks({ sampleEntry: buildVideoEntry('hvc1', boxes) });
 
 describe('MP4 geometry', () => {
@@ -48,8 +52,8 @@ describe('MP4 geometry', () => {
 
   it('applies the clean aperture and then the pixel aspect ratio', async () => {
     const info = await inspectEntry(
-      buildBox('clap', toInt32(1440, 1, 1000, 1, 0, 1, 0, 1)),
-      buildBox('pasp', toInt32(3, 2)),
+      buildBox('clap', encodeInt32(1440, 1, 1000, 1, 0, 1, 0, 1)),
+      buildBox('pasp', encodeInt32(3, 2)),
     );
     expect(info.displaySize).toEqual({ width: 2160, height: 1000 });
   });
@@ -85,7 +89,9 @@ describe('MP4 HDR and spatial video', () => {
   ])(
     'reads Dolby Vision compatibility %i as %s with matrix %i',
     async (compatibility, hdrTransfer, matrix) => {
-      const info = await inspectEntry(buildBox('dvvC', toInt8(1, 0, 16, 5, compatibility << 4)));
+      const info = await inspectEntry(
+        buildBox('dvvC', encodeInt8(1, 0, 16, 5, compatibility << 4)),
+      );
       expect(info).toMatchObject({ hasDolbyVision: true, hdrTransfer, color: { matrix } });
     },
   );
@@ -93,7 +99,7 @@ describe('MP4 HDR and spatial video', () => {
   it.each([
     ['lhvC', buildBox('lhvC')],
     ['vexu', buildBox('vexu')],
-    ['st3d', buildFullBox('st3d', toInt8(2))],
+    ['st3d', buildFullBox('st3d', encodeInt8(2))],
   ])('reports %s as spatial', async (_, box) => {
     expect((await inspectEntry(box)).isSpatial).toBe(true);
   });
@@ -164,13 +170,13 @@ describe('MP4 tracks', () => {
   it.each([
     [
       'mono AAC',
-      buildAacEntry(toInt8(0x12, 0x08)),
+      buildAacEntry(encodeInt8(0x12, 0x08)),
       { codec: 'aac', channelCount: 1, sampleRateHz: 44100 },
     ],
-    ['5.1 AAC', buildAacEntry(toInt8(0x11, 0xb0)), { channelCount: 6, sampleRateHz: 48000 }],
+    ['5.1 AAC', buildAacEntry(encodeInt8(0x11, 0xb0)), { channelCount: 6, sampleRateHz: 48000 }],
     [
       'HE-AAC v2',
-      buildAacEntry(toInt8(0xeb, 0x8a, 0x08, 0)),
+      buildAacEntry(encodeInt8(0xeb, 0x8a, 0x08, 0)),
       { channelCount: 2, sampleRateHz: 44100 },
     ],
     ['AMR', buildAudioEntry('samr'), { codec: 'amr', channelCount: 1, sampleRateHz: 8000 }],
@@ -212,7 +218,7 @@ describe('MP4 integrity', () => {
     ['XAVC', 'mp4'],
   ])('reads the brand "%s" as %s', async (brand, container) => {
     const info = await inspectVideoBytes(
-      buildBox('ftyp', brand, toInt32(0)),
+      buildBox('ftyp', brand, encodeInt32(0)),
       buildMp4().subarray(FILE_TYPE_BOX.length),
     );
     expect(info.container).toBe(container);
@@ -240,12 +246,12 @@ describe('MP4 integrity', () => {
   });
 
   it('rejects a recording that stopped before its movie box was written', async () => {
-    const bytes = joinBytes(FILE_TYPE_BOX, toInt32(0), 'mdat', createPadding(500, 1));
+    const bytes = joinBytes(FILE_TYPE_BOX, encodeInt32(0), 'mdat', createPadding(500, 1));
     await expect(inspectBytes(bytes)).rejects.toMatchObject({ code: 'truncated-file' });
   });
 
   it('rejects a sample count that its table cannot hold', async () => {
-    const tableBoxes = buildFullBox('stsz', toInt32(0, 0x7fffffff));
+    const tableBoxes = buildFullBox('stsz', encodeInt32(0, 0x7fffffff));
     await expect(inspectTracks({ tableBoxes })).rejects.toMatchObject({ code: 'corrupt-file' });
   });
 

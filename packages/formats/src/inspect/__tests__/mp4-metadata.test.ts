@@ -1,6 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { buildBox, buildFullBox, toInt16, toInt32 } from './builders/bytes';
-import { buildKeyedMetadata, buildMp4, type MovieOptions } from './builders/mp4';
+import {
+  buildBox,
+  buildFullBox,
+  encodeInt16,
+  encodeInt32,
+} from '../../../../../test/file-builders/bytes';
+import {
+  buildKeyedMetadata,
+  buildMp4,
+  type MovieOptions,
+} from '../../../../../test/file-builders/mp4';
 import { inspectVideoBytes } from './builders/sources';
 
 const SECONDS_FROM_1904_TO_1970 = 2_082_844_800;
@@ -12,7 +21,7 @@ async function readMetadata(options: MovieOptions) {
 }
 
 function buildUserText(type: string, text: string) {
-  return buildBox('udta', buildBox(type, toInt16(text.length, 0x15c7), text), toInt32(0));
+  return buildBox('udta', buildBox(type, encodeInt16(text.length, 0x15c7), text), encodeInt32(0));
 }
 
 describe('MP4 dates', () => {
@@ -73,7 +82,7 @@ describe('MP4 locations and cameras', () => {
       'loci',
       buildBox(
         'udta',
-        buildFullBox('loci', toInt16(0), 'name\0\0', toInt32(...fixedPointCoordinates)),
+        buildFullBox('loci', encodeInt16(0), 'name\0\0', encodeInt32(...fixedPointCoordinates)),
       ),
     ],
   ])('reads signed coordinates from %s', async (_, movieBoxes) => {

@@ -1,14 +1,19 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { inspectMedia } from '..';
-import { TrackTimeline } from '../mp4/track-timeline';
-import { buildFullBox, joinBytes, toInt32, toInt64 } from './builders/bytes';
+import {
+  buildFullBox,
+  encodeInt32,
+  encodeInt64,
+  joinBytes,
+} from '../../../../../test/file-builders/bytes';
 import {
   buildFragmentedMp4,
   buildMovieBox,
   buildMp4,
   FILE_TYPE_BOX,
   type TrackOptions,
-} from './builders/mp4';
+} from '../../../../../test/file-builders/mp4';
+import { TrackTimeline } from '../mp4/track-timeline';
 import { createRecordingSource, inspectVideoBytes } from './builders/sources';
 
 const inspectTrack = (track: TrackOptions) => inspectVideoBytes(buildMp4({ tracks: [track] }));
@@ -17,7 +22,12 @@ const inspectTrack = (track: TrackOptions) => inspectVideoBytes(buildMp4({ track
 function createLongVideoSource() {
   const frameCount = 12 * 3600 * 30;
   const sampleBytes = 4000;
-  const head = joinBytes(FILE_TYPE_BOX, toInt32(1), 'mdat', toInt64(16 + frameCount * sampleBytes));
+  const head = joinBytes(
+    FILE_TYPE_BOX,
+    encodeInt32(1),
+    'mdat',
+    encodeInt64(16 + frameCount * sampleBytes),
+  );
   const track: TrackOptions = {
     durations: [[frameCount, 20]],
     sampleBytes,
@@ -62,7 +72,7 @@ describe('MP4 timing', () => {
   });
 
   it('counts only the bytes inside the edit', async () => {
-    const tableBoxes = buildFullBox('stsz', toInt32(0, 3, 900, 40, 60));
+    const tableBoxes = buildFullBox('stsz', encodeInt32(0, 3, 900, 40, 60));
     const info = await inspectTrack({
       durations: [
         [1, 600],
@@ -75,7 +85,7 @@ describe('MP4 timing', () => {
   });
 
   it('counts only the bytes inside an edit that splits a run', async () => {
-    const tableBoxes = buildFullBox('stsz', toInt32(0, 4, 500, 40, 60, 500));
+    const tableBoxes = buildFullBox('stsz', encodeInt32(0, 4, 500, 40, 60, 500));
     const info = await inspectTrack({ durations: [[4, 300]], edits: [[600, 300]], tableBoxes });
     expect(info.videoBitsPerSec).toBe(800);
   });

@@ -1,10 +1,10 @@
 import { deflateSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { inspectMedia } from '..';
-import { toInt32, toInt8 } from './builders/bytes';
-import { buildChunk, buildPng } from './builders/png';
+import { encodeInt32, encodeInt8 } from '../../../../../test/file-builders/bytes';
+import { buildChunk, buildPng } from '../../../../../test/file-builders/png';
+import { buildCameraExif } from '../../../../../test/file-builders/tiff';
 import { createRecordingSource, inspectImageBytes } from './builders/sources';
-import { buildCameraExif } from './builders/tiff';
 
 const CAPTURED_AT = '2019-05-04T10:00:00-04:00';
 const EXIF = buildCameraExif();
@@ -21,18 +21,18 @@ describe('PNG', () => {
   });
 
   it('reports three frames as animated even if the file is truncated', async () => {
-    const bytes = buildPng(buildChunk('acTL', toInt32(3, 0))).subarray(0, -50);
+    const bytes = buildPng(buildChunk('acTL', encodeInt32(3, 0))).subarray(0, -50);
     expect((await inspectImageBytes(bytes)).isAnimated).toBe(true);
   });
 
   it('does not report one frame as animated', async () => {
-    expect((await inspectImageBytes(buildPng(buildChunk('acTL', toInt32(1, 0))))).isAnimated).toBe(
-      false,
-    );
+    expect(
+      (await inspectImageBytes(buildPng(buildChunk('acTL', encodeInt32(1, 0))))).isAnimated,
+    ).toBe(false);
   });
 
   it('reads an HDR transfer from cICP', async () => {
-    const info = await inspectImageBytes(buildPng(buildChunk('cICP', toInt8(9, 16, 0, 1))));
+    const info = await inspectImageBytes(buildPng(buildChunk('cICP', encodeInt8(9, 16, 0, 1))));
     expect(info.hdrTransfer).toBe('pq');
   });
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { inspectMedia } from '..';
-import { toInt8 } from './builders/bytes';
+import { encodeInt8 } from '../../../../../test/file-builders/bytes';
+import { buildElement, buildWebm } from '../../../../../test/file-builders/webm';
 import { createRecordingSource, inspectVideoBytes } from './builders/sources';
-import { buildElement, buildWebm } from './builders/webm';
 
 describe('WebM', () => {
   it.each([
@@ -23,14 +23,14 @@ describe('WebM', () => {
   it.each([
     [
       'a PQ transfer',
-      buildElement('55b0', buildElement('55ba', toInt8(16))),
+      buildElement('55b0', buildElement('55ba', encodeInt8(16))),
       { hdrTransfer: 'pq' },
     ],
-    ['an alpha channel', buildElement('53c0', toInt8(1)), { hasAlphaChannel: true }],
-    ['a stereo mode', buildElement('53b8', toInt8(1)), { isSpatial: true }],
+    ['an alpha channel', buildElement('53c0', encodeInt8(1)), { hasAlphaChannel: true }],
+    ['a stereo mode', buildElement('53b8', encodeInt8(1)), { isSpatial: true }],
     [
       'a display aspect ratio',
-      [buildElement('54b0', toInt8(2)), buildElement('54ba', toInt8(1))],
+      [buildElement('54b0', encodeInt8(2)), buildElement('54ba', encodeInt8(1))],
       { displaySize: { width: 242, height: 121 } },
     ],
   ])('reads %s', async (_, videoElements, expected) => {

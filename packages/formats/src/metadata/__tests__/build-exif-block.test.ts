@@ -3,18 +3,18 @@ import ExifReader from 'exifreader';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildExifBlock } from '..';
-import { createMemorySource } from '../../binary/byte-source';
-import { createPadding } from '../../inspect/__tests__/builders/bytes';
-import { createPicture } from '../../inspect/__tests__/builders/encoded-images';
-import { buildHeif } from '../../inspect/__tests__/builders/heif';
-import { buildExifSegment, buildJpeg } from '../../inspect/__tests__/builders/jpeg';
-import { inspectImageBytes } from '../../inspect/__tests__/builders/sources';
+import { createPadding } from '../../../../../test/file-builders/bytes';
+import { createPicture } from '../../../../../test/file-builders/encoded-images';
+import { buildHeif } from '../../../../../test/file-builders/heif';
+import { buildExifSegment, buildJpeg } from '../../../../../test/file-builders/jpeg';
 import {
   buildAppleMakerNote,
   buildCameraExif,
   buildTiff,
   TAG,
-} from '../../inspect/__tests__/builders/tiff';
+} from '../../../../../test/file-builders/tiff';
+import { createMemorySource } from '../../binary/byte-source';
+import { inspectImageBytes } from '../../inspect/__tests__/builders/sources';
 
 const CAMERA_JPEG = buildJpeg(buildExifSegment(buildCameraExif()));
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createMp4DatePatches } from '..';
+import { buildBox, createPadding, encodeInt8 } from '../../../../../test/file-builders/bytes';
+import { buildMp4 } from '../../../../../test/file-builders/mp4';
 import { createMemorySource } from '../../binary/byte-source';
-import { buildBox, createPadding, toInt8 } from '../../inspect/__tests__/builders/bytes';
-import { buildMp4 } from '../../inspect/__tests__/builders/mp4';
 import { inspectVideoBytes } from '../../inspect/__tests__/builders/sources';
 
 const TIMESTAMP = '2019-05-04T10:00:00+02:00';
@@ -27,7 +27,7 @@ describe('createMp4DatePatches', () => {
 
   it('writes 64 bits into a version 1 header', async () => {
     const bytes = await patchDate(
-      buildBox('moov', buildBox('mvhd', toInt8(1), createPadding(40))),
+      buildBox('moov', buildBox('mvhd', encodeInt8(1), createPadding(40))),
       TIMESTAMP,
     );
     expect(bytes.readBigUInt64BE(20)).toBe(BigInt(SECONDS_SINCE_1904));

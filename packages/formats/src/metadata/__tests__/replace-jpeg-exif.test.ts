@@ -1,15 +1,15 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { replaceJpegExif } from '..';
-import { joinBytes } from '../../inspect/__tests__/builders/bytes';
-import { createPicture } from '../../inspect/__tests__/builders/encoded-images';
+import { joinBytes } from '../../../../../test/file-builders/bytes';
+import { createPicture } from '../../../../../test/file-builders/encoded-images';
 import {
   buildExifSegment,
   buildJpeg,
   buildSegment,
   buildXmpSegment,
-} from '../../inspect/__tests__/builders/jpeg';
-import { buildCameraExif, buildTiff } from '../../inspect/__tests__/builders/tiff';
+} from '../../../../../test/file-builders/jpeg';
+import { buildCameraExif, buildTiff } from '../../../../../test/file-builders/tiff';
 
 const EXIF = buildCameraExif();
 

@@ -1,17 +1,17 @@
 import type { ImageInfo, VideoInfo } from '@pare/contracts';
+import { type BytePart, joinBytes } from '../../../../../../test/file-builders/bytes';
 import { createMemorySource } from '../../../binary/byte-source';
 import { inspectMedia } from '../../inspect-media';
-import { joinBytes, type Part } from './bytes';
 
-export function inspectBytes(...parts: Part[]) {
+export function inspectBytes(...parts: BytePart[]) {
   return inspectMedia(createMemorySource(joinBytes(parts)));
 }
 
-export async function inspectImageBytes(...parts: Part[]) {
+export async function inspectImageBytes(...parts: BytePart[]) {
   return (await inspectBytes(parts)) as ImageInfo;
 }
 
-export async function inspectVideoBytes(...parts: Part[]) {
+export async function inspectVideoBytes(...parts: BytePart[]) {
   return (await inspectBytes(parts)) as VideoInfo;
 }
 

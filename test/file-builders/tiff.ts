@@ -1,15 +1,15 @@
 import {
+  type BytePart,
   createPadding,
+  encodeInt16,
+  encodeInt16Le,
+  encodeInt32,
+  encodeInt32Le,
   joinBytes,
-  type Part,
-  toInt16,
-  toInt16Le,
-  toInt32,
-  toInt32Le,
 } from './bytes';
 
-/** ASCII, one LONG, RATIONAL terms, UNDEFINED bytes, or a pointer to a child directory. */
-type FieldValue = string | number | number[] | Uint8Array | Directory;
+/** ASCII, one LONG, RATIONAL terms, UNDEFINED bytes, BYTEs, or a pointer to a child directory. */
+type FieldValue = string | number | number[] | Uint8Array | { byteValues: number[] } | Directory;
 
 export interface Directory {
   [tag: number]: FieldValue;
@@ -39,19 +39,30 @@ export const TAG = {
   dngVersion: 0xc612,
 };
 
+export const GPS_TAG = {
+  latitudeRef: 1,
+  latitude: 2,
+  longitudeRef: 3,
+  longitude: 4,
+  altitudeRef: 5,
+  altitude: 6,
+};
+
 /** 33.86° S, 70.65° W, 520 m. */
 export const SANTIAGO_GPS = {
-  1: 'S',
-  2: [33, 1, 51, 1, 36, 1],
-  3: 'W',
-  4: [70, 1, 39, 1, 0, 1],
-  6: [520, 1],
+  [GPS_TAG.latitudeRef]: 'S',
+  [GPS_TAG.latitude]: [33, 1, 51, 1, 36, 1],
+  [GPS_TAG.longitudeRef]: 'W',
+  [GPS_TAG.longitude]: [70, 1, 39, 1, 0, 1],
+  [GPS_TAG.altitude]: [520, 1],
 };
 
 function buildDirectory(directory: Directory, offset: number, isLittleEndian: boolean): Buffer {
-  const [toShort, toLong] = isLittleEndian ? [toInt16Le, toInt32Le] : [toInt16, toInt32];
+  const [toShort, toLong] = isLittleEndian
+    ? [encodeInt16Le, encodeInt32Le]
+    : [encodeInt16, encodeInt32];
   const entries: [string, FieldValue][] = Object.entries(directory);
-  const values: Part[] = [];
+  const values: BytePart[] = [];
   let nextOffset = offset + 6 + entries.length * 12;
 
   function appendValue(bytes: Uint8Array) {
@@ -65,6 +76,7 @@ function buildDirectory(directory: Directory, offset: number, isLittleEndian: bo
     if (typeof value === 'number') return [4, 1, toLong(value)];
     if (Array.isArray(value)) return [5, value.length / 2, toLong(...value)];
     if (value instanceof Uint8Array) return [7, value.length, value];
+    if ('byteValues' in value) return [1, value.byteValues.length, joinBytes(value.byteValues)];
     return [4, 1, buildDirectory(value, nextOffset, isLittleEndian)];
   }
   const table = entries.map(([tag, value]) => {
@@ -75,7 +87,7 @@ function buildDirectory(directory: Directory, offset: number, isLittleEndian: bo
 }
 
 export function buildTiff(directory: Directory, isLittleEndian = false) {
-  const header = isLittleEndian ? ['II*\0', toInt32Le(8)] : ['MM\0*', toInt32(8)];
+  const header = isLittleEndian ? ['II*\0', encodeInt32Le(8)] : ['MM\0*', encodeInt32(8)];
   return joinBytes(header, buildDirectory(directory, 8, isLittleEndian));
 }
 

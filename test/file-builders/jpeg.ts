@@ -1,4 +1,12 @@
-import { buildBox, createPadding, joinBytes, type Part, toInt16, toInt32, toInt8 } from './bytes';
+import {
+  buildBox,
+  type BytePart,
+  createPadding,
+  encodeInt16,
+  encodeInt32,
+  encodeInt8,
+  joinBytes,
+} from './bytes';
 import { buildTiff } from './tiff';
 
 export const EMBEDDED_VIDEO = joinBytes(
@@ -6,12 +14,12 @@ export const EMBEDDED_VIDEO = joinBytes(
   buildBox('mdat', createPadding(500, 7)),
 );
 
-export function buildSegment(marker: number, ...parts: Part[]) {
+export function buildSegment(marker: number, ...parts: BytePart[]) {
   const body = joinBytes(parts);
-  return joinBytes(toInt8(0xff, marker), toInt16(body.length + 2), body);
+  return joinBytes(encodeInt8(0xff, marker), encodeInt16(body.length + 2), body);
 }
 
-export function buildExifSegment(block: Part) {
+export function buildExifSegment(block: BytePart) {
   return buildSegment(0xe1, 'Exif\0\0', block);
 }
 
@@ -20,8 +28,17 @@ export function buildXmpSegment(xmp: string) {
 }
 
 /** A structurally valid JPEG whose image data is filler. */
-export function buildJpeg(segments: Part = [], { width = 40, height = 30, dataBytes = 200 } = {}) {
-  const frame = buildSegment(0xc0, toInt8(8), toInt16(height, width), toInt8(3), createPadding(9));
+export function buildJpeg(
+  segments: BytePart = [],
+  { width = 40, height = 30, dataBytes = 200 } = {},
+) {
+  const frame = buildSegment(
+    0xc0,
+    encodeInt8(8),
+    encodeInt16(height, width),
+    encodeInt8(3),
+    createPadding(9),
+  );
   const scan = [buildSegment(0xda, createPadding(10)), createPadding(dataBytes, 0x55)];
   return joinBytes('\xff\xd8', segments, frame, scan, '\xff\xd9');
 }
@@ -30,7 +47,7 @@ export function buildMultiPictureJpeg(second: Uint8Array, { offsetError = 0, typ
   const indexOffset = 10;
   function buildPrimary(length: number) {
     const secondOffset = length - indexOffset + offsetError;
-    const entries = toInt32(type, length, 0, 0, type, second.length, secondOffset, 0);
+    const entries = encodeInt32(type, length, 0, 0, type, second.length, secondOffset, 0);
     return buildJpeg(buildSegment(0xe2, 'MPF\0', buildTiff({ 0xb002: entries })));
   }
   return joinBytes(buildPrimary(buildPrimary(0).length), second);

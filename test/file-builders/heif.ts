@@ -1,12 +1,12 @@
 import {
   buildBox,
   buildFullBox,
+  type BytePart,
   createPadding,
+  encodeInt16,
+  encodeInt32,
+  encodeInt8,
   joinBytes,
-  type Part,
-  toInt16,
-  toInt32,
-  toInt8,
 } from './bytes';
 
 interface ItemOptions {
@@ -17,17 +17,17 @@ interface ItemOptions {
   references?: Record<string, number[]>;
 }
 
-export const SIZE_PROPERTY = buildFullBox('ispe', toInt32(400, 300));
+export const SIZE_PROPERTY = buildFullBox('ispe', encodeInt32(400, 300));
 
 export function buildColorBox(primaries: number, transfer: number, matrix: number) {
-  return buildBox('colr', 'nclx', toInt16(primaries, transfer, matrix), toInt8(0));
+  return buildBox('colr', 'nclx', encodeInt16(primaries, transfer, matrix), encodeInt8(0));
 }
 
 export function buildEntityGroup(type: string, ...itemIds: number[]) {
-  return buildBox('grpl', buildFullBox(type, toInt32(100, itemIds.length, ...itemIds)));
+  return buildBox('grpl', buildFullBox(type, encodeInt32(100, itemIds.length, ...itemIds)));
 }
 
-export function buildHeif(itemOptions: ItemOptions[] = [{}], extraBoxes: Part = []) {
+export function buildHeif(itemOptions: ItemOptions[] = [{}], extraBoxes: BytePart = []) {
   const defaults = {
     type: 'hvc1',
     data: createPadding(100),
@@ -40,26 +40,26 @@ export function buildHeif(itemOptions: ItemOptions[] = [{}], extraBoxes: Part = 
     let propertyCount = 0;
     let nextOffset = dataOffset;
     const entries = items.map(({ id, type }) =>
-      buildBox('infe', toInt8(2, 0, 0, 0), toInt16(id, 0), type, '\0'),
+      buildBox('infe', encodeInt8(2, 0, 0, 0), encodeInt16(id, 0), type, '\0'),
     );
     const locations = items.map(({ id, data }) => {
       nextOffset += data.length;
-      return [toInt16(id, 0, 1), toInt32(nextOffset - data.length, data.length)];
+      return [encodeInt16(id, 0, 1), encodeInt32(nextOffset - data.length, data.length)];
     });
     const associations = items.map(({ id, properties }) => [
-      toInt16(id),
-      toInt8(properties.length, ...properties.map(() => ++propertyCount)),
+      encodeInt16(id),
+      encodeInt8(properties.length, ...properties.map(() => ++propertyCount)),
     ]);
     const referenceBoxes = items.map(({ id, references }) =>
       Object.entries<number[]>(references).map(([type, ids]) =>
-        buildBox(type, toInt16(id, ids.length, ...ids)),
+        buildBox(type, encodeInt16(id, ids.length, ...ids)),
       ),
     );
     const meta = buildFullBox(
       'meta',
-      buildFullBox('pitm', toInt16(1)),
-      buildFullBox('iinf', toInt16(items.length), entries),
-      buildFullBox('iloc', toInt16(0x4400, items.length), locations),
+      buildFullBox('pitm', encodeInt16(1)),
+      buildFullBox('iinf', encodeInt16(items.length), entries),
+      buildFullBox('iloc', encodeInt16(0x4400, items.length), locations),
       buildFullBox('iref', referenceBoxes),
       buildBox(
         'iprp',
@@ -67,11 +67,11 @@ export function buildHeif(itemOptions: ItemOptions[] = [{}], extraBoxes: Part = 
           'ipco',
           items.map(({ properties }) => properties),
         ),
-        buildFullBox('ipma', toInt32(items.length), associations),
+        buildFullBox('ipma', encodeInt32(items.length), associations),
       ),
       extraBoxes,
     );
-    return joinBytes(buildBox('ftyp', 'heic', toInt32(0), 'mif1'), meta);
+    return joinBytes(buildBox('ftyp', 'heic', encodeInt32(0), 'mif1'), meta);
   }
   return joinBytes(
     buildHeader(buildHeader(0).length + 8),
