@@ -158,6 +158,12 @@ describe('Auto for photos', () => {
     expect(report.missedTargetScore).toBeNull();
   });
 
+  it('takes the next quality step when a trial is just short of the target', async () => {
+    const getLoss: LossModel = (plan) => 0.035 * Math.exp(20 * (0.6 - plan.quality));
+    const { report } = await compressAsset(PHOTO, getLoss);
+    expect(report.missedTargetScore).toBeNull();
+  });
+
   it('stays within 80% of the source and reports the score that it missed', async () => {
     const { job, report } = await compressAsset(PHOTO, (plan) => 0.06 / plan.quality, {
       ...AUTO_90,

@@ -27,7 +27,6 @@ const CROP_COUNT = 256;
 const MAX_TRIAL_COUNT = 5;
 /** In points from the target score. */
 const ACCEPTED_RANGE = { min: -0.5, max: 1.5 };
-const AIMED_EXCESS = 0.5;
 
 /** In order of precedence: within `maxBytes`, at least `minScore`, and then the fewest bytes. */
 function pickBetterTrial(first: Trial, second: Trial, minScore: number, maxBytes: number): Trial {
@@ -37,11 +36,8 @@ function pickBetterTrial(first: Trial, second: Trial, minScore: number, maxBytes
   return isLargerNeeded && larger.file.bytes <= maxBytes ? larger : smaller;
 }
 
-function snapQuality(quality: number): number {
-  return clamp(
-    Math.floor(quality * QUALITY_STEPS_PER_UNIT) / QUALITY_STEPS_PER_UNIT,
-    QUALITY_RANGE,
-  );
+function snapQuality(quality: number, round: (steps: number) => number): number {
+  return clamp(round(quality * QUALITY_STEPS_PER_UNIT) / QUALITY_STEPS_PER_UNIT, QUALITY_RANGE);
 }
 
 /** Encodes at the lowest quality that meets the target, or the highest within the size cap. */
@@ -68,6 +64,7 @@ export async function searchPhotoQuality(
   const sizePoints: Point[] = [];
   let quality = snapQuality(
     TYPICAL_QUALITY_FOR_SCORE_90 + (targetScore - 90) * TYPICAL_QUALITY_PER_POINT,
+    Math.round,
   );
   let best: Trial | null = null;
   for (let trialCount = 1; ; trialCount++) {
@@ -78,13 +75,11 @@ export async function searchPhotoQuality(
     await runner.removeFiles(best.file);
     onProgress(trialCount / MAX_TRIAL_COUNT);
 
-    headroomPoints.push({ x: quality, y: measureHeadroom([frame], targetScore + AIMED_EXCESS) });
+    headroomPoints.push({ x: quality, y: measureHeadroom([frame], targetScore) });
     sizePoints.push({ x: quality, y: Math.log(file.bytes) });
-    quality = snapQuality(
-      Math.min(
-        solveForX(headroomPoints, 0, HEADROOM_SLOPE),
-        solveForX(sizePoints, Math.log(maxBytes), LOG_BYTES_SLOPE),
-      ),
+    quality = Math.min(
+      snapQuality(solveForX(headroomPoints, 0, HEADROOM_SLOPE), Math.ceil),
+      snapQuality(solveForX(sizePoints, Math.log(maxBytes), LOG_BYTES_SLOPE), Math.floor),
     );
 
     const isAccepted =
