@@ -131,6 +131,13 @@ describe('Auto for video', () => {
     expect(job.skipReason).toBe('already-smaller');
   });
 
+  it('corrects a run that an overshooting encoder took past the size cap', async () => {
+    const app = await launchWithLoss(createBitrateModel(17_500_000));
+    app.system.encoder.sizeFactor = 1.15;
+    const job = await app.runJob(app.system.library.addAsset(SHORT_CLIP), { preset: AUTO_90 });
+    expect(job.outputBytes! / job.sourceBytes).toBeCloseTo(0.8, 2);
+  });
+
   it('stops at the bitrate floor for a clip that loses nothing', async () => {
     const { plans } = await compressAsset(SHORT_CLIP, () => 0);
     expect(plans.at(-1)).toMatchObject({ videoBitsPerSec: 300_000 });

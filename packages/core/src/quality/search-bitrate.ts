@@ -1,6 +1,7 @@
 import type { VideoPlan } from '@pare/contracts';
 
 import { scaleProgress } from '../pipeline/progress';
+import { AUTO_MAX_SOURCE_SHARE } from '../planning';
 import { measureHeadroom } from './headroom';
 import { clamp, type Point, solveForX } from './interpolation';
 import {
@@ -9,7 +10,7 @@ import {
   HEADROOM_PER_LOG_BITRATE,
   probeWindows,
 } from './probe-windows';
-import { measureVideo, summarizeFrames } from './score-video';
+import { measureVideo, scoreVideo, summarizeFrames } from './score-video';
 import type { SearchContext, SearchResult } from './search-types';
 
 /** A short clip is encoded several times to get close to the target, within this much video. */
@@ -24,6 +25,8 @@ const MAX_SHORTFALL = 1.5;
 
 /** Bitrates that differ by less give the same score, within the noise of rate control. */
 const MIN_LOG_BITRATE_STEP = 0.02;
+
+const MAX_SIZE_OVERSHOOT = 1.05;
 
 const WINDOW_PROGRESS_SHARE = 0.15;
 const SINGLE_RUN_PROGRESS_SHARE = 0.9;
@@ -46,11 +49,7 @@ function pickBetterRun(
   return difference <= 0 ? first : second;
 }
 
-/** Encodes at the lowest bitrate, up to that of `ceiling`, whose mean score meets the target. */
-export async function searchBitrate(
-  context: SearchContext,
-  ceiling: VideoPlan,
-): Promise<SearchResult> {
+async function encodeToScore(context: SearchContext, ceiling: VideoPlan): Promise<SearchResult> {
   const { runner, targetScore, onProgress } = context;
   const refiningRunCount = clamp(
     Math.floor(REFINEMENT_BUDGET_SEC / ceiling.source.durationSec),
@@ -90,4 +89,22 @@ export async function searchBitrate(
     const nextX = Math.log(videoBitsPerSec);
     if (points.some(({ x }) => Math.abs(x - nextX) < MIN_LOG_BITRATE_STEP)) return best;
   }
+}
+
+/** Encodes at the lowest bitrate, up to that of `ceiling`, whose mean score meets the target. */
+export async function searchBitrate(
+  context: SearchContext,
+  ceiling: VideoPlan,
+): Promise<SearchResult> {
+  const result = await encodeToScore(context, ceiling);
+  const overshoot = result.file.bytes / (ceiling.source.bytes * AUTO_MAX_SOURCE_SHARE);
+  if (overshoot <= MAX_SIZE_OVERSHOOT) return result;
+
+  const { videoBitsPerSec } = result.file.plan as VideoPlan;
+  const plan = { ...ceiling, videoBitsPerSec: clampBitrate(videoBitsPerSec / overshoot, ceiling) };
+  if (plan.videoBitsPerSec === videoBitsPerSec) return result;
+
+  const file = await context.runner.runPlan(plan);
+  const quality = await scoreVideo(context, { plan, uri: file.uri });
+  return { file, quality, isTargetMissed: quality.meanScore < context.targetScore - MAX_SHORTFALL };
 }
