@@ -28,7 +28,7 @@ export interface ManagedLog extends DiagnosticsLog {
 
 /** A rejection handler that logs only the error code, since a message could hold a file name. */
 export function createFailureLogger(log: DiagnosticsLog, event: string): (error: unknown) => void {
-  return (error) => log.recordEvent(event, { error: getErrorCode(error) });
+  return (error) => log.recordEvent(event, { code: getErrorCode(error) });
 }
 
 export function createDiagnosticsLog(

@@ -66,7 +66,7 @@ export class JobRunner {
     const { job } = registry.getJobRecord(jobId);
     registry.updateJob(jobId, { state: 'failed', ...toErrorFields(error) });
     log.recordEvent('job-failed', {
-      error: code,
+      code,
       mediaKind: job.mediaKind,
       sourceBytes: job.sourceBytes,
       mismatches: job.mismatchedProperties.join() || null,

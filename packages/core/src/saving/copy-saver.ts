@@ -146,7 +146,7 @@ export class CopySaver {
       changes = getUnsavedChanges(cause, await hasOutputFile(context, job));
     } catch (error) {
       changes = toErrorFields(error);
-      context.log.recordEvent('save-unresolved', { error: getErrorCode(error) });
+      context.log.recordEvent('save-unresolved', { code: getErrorCode(error) });
     }
     registry.updateJob(jobId, changes);
     await context.writes.tryFlush();
