@@ -4,6 +4,8 @@ const SLOW_TEST_TIMEOUTS = { testTimeout: 300_000, hookTimeout: 300_000 };
 
 export default defineConfig({
   test: {
+    // The default leaves a core free, which halves the speed on a two-core machine.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
