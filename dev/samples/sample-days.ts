@@ -1,6 +1,7 @@
 import type { SampleDay } from './sample-types';
 
-const PORTRAIT_VIDEO = { width: 720, height: 1280 };
+const HD_VIDEO = { width: 1280, height: 720 };
+const PORTRAIT_VIDEO = { width: 540, height: 960 };
 const PORTRAIT_PHOTO = { width: 1200, height: 1600 };
 const TWELVE_MEGAPIXELS = { width: 4032, height: 3024 };
 const PANORAMA = { width: 4800, height: 1000 };
@@ -14,7 +15,13 @@ export const SAMPLE_DAYS: SampleDay[] = [
     location: { latitude: 46.6946, longitude: 12.0851, altitudeMeters: 1496 },
     albumTitles: ['Mountains'],
     samples: [
-      { format: 'h264', landscape: ['lake', 'noon', 23], durationSec: 8, isFavorite: true },
+      {
+        format: 'h264',
+        landscape: ['lake', 'noon', 23],
+        size: HD_VIDEO,
+        durationSec: 8,
+        isFavorite: true,
+      },
       { format: 'jpeg', landscape: ['forest', 'dawn', 15], size: TWELVE_MEGAPIXELS },
       { format: 'live-photo', landscape: ['peaks', 'sunset', 4] },
       { format: 'heic', landscape: ['hills', 'noon', 9] },

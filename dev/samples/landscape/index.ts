@@ -14,7 +14,7 @@ export type Landscape = [
 ];
 
 /** Painting takes most of the time, so a larger picture is painted small and then enlarged. */
-const PAINTED_PIXEL_BUDGET = 500_000;
+const PAINTED_PIXEL_BUDGET = 310_000;
 const MIN_PAINT_SCALE = 0.4;
 /** Peak to peak, in 8-bit levels. */
 const SENSOR_GRAIN = 9;

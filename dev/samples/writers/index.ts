@@ -15,7 +15,8 @@ interface SampleWriter {
 
 const VIDEO = {
   extension: 'MOV',
-  defaultSize: { width: 1280, height: 720 },
+  // Small, because encoding the clips takes most of the first start.
+  defaultSize: { width: 960, height: 540 },
   writeFile: writeVideo,
 };
 const HEVC_VIDEO: SampleWriter = { ...VIDEO, requiredCapability: 'canEncodeHevc' };

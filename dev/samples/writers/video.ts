@@ -12,7 +12,8 @@ const HLG_FILTER = [
   'colorspace=iall=bt709:all=bt2020:format=yuv420p',
   'setparams=range=tv:color_primaries=bt2020:color_trc=arib-std-b67:colorspace=bt2020nc',
 ].join(',');
-const H264_ARGUMENTS = ['-c:v', 'libx264', '-b:v', '8M'];
+/** As a phone's camera records: 8 Mbps at 720p. */
+const H264_BITS_PER_SEC_PER_PIXEL = 8.7;
 const X265_PARAMETERS = 'qp=14:bframes=0:rc-lookahead=0:no-deblock=1:pools=1:log-level=error';
 const HEVC_ARGUMENTS = ['-c:v', 'libx265', '-tag:v', 'hvc1', '-x265-params', X265_PARAMETERS];
 /** A `vexu` box whose `eyes` and `stri` boxes declare a left and a right view. */
@@ -44,6 +45,7 @@ export async function writeVideo(sample: Sample): Promise<void> {
     // Grain that changes with each frame would double x265's time.
     format === 'h264' ? 'noise=c0s=4:c0f=t' : 'null',
   ];
+  const h264BitsPerSec = Math.round(size.width * size.height * H264_BITS_PER_SEC_PER_PIXEL);
   const [, , seed] = landscape;
   const windSource = `anoisesrc=color=brown:amplitude=0.25:seed=${seed},tremolo=f=0.2:d=0.7`;
   await runProgram(
@@ -52,7 +54,7 @@ export async function writeVideo(sample: Sample): Promise<void> {
       ['-loglevel', 'error', '-filter_threads', '1', '-f', 'image2', '-pattern_type', 'none'],
       ['-framerate', `${framesPerSec}`, '-i', backdropPath, '-f', 'lavfi', '-i', windSource],
       ['-t', `${durationSec}`, '-vf', videoFilters.join(','), '-r', `${framesPerSec}`],
-      format === 'h264' ? H264_ARGUMENTS : HEVC_ARGUMENTS,
+      format === 'h264' ? ['-c:v', 'libx264', '-b:v', `${h264BitsPerSec}`] : HEVC_ARGUMENTS,
       ['-preset', 'ultrafast', '-threads', '1', '-g', `${framesPerSec / 2}`],
       ['-pix_fmt', isHdr ? 'yuv420p10le' : 'yuv420p'],
       ['-c:a', 'aac', '-aac_coder', 'fast', '-ac', '2', '-b:a', '192k'],
