@@ -1,7 +1,7 @@
 import type { SampleDay } from './sample-types';
 
 const HD_VIDEO = { width: 1280, height: 720 };
-const PORTRAIT_VIDEO = { width: 540, height: 960 };
+const PORTRAIT_VIDEO = { width: 576, height: 1024 };
 const PORTRAIT_PHOTO = { width: 1200, height: 1600 };
 const TWELVE_MEGAPIXELS = { width: 4032, height: 3024 };
 const PANORAMA = { width: 4800, height: 1000 };

@@ -16,7 +16,7 @@ interface SampleWriter {
 const VIDEO = {
   extension: 'MOV',
   // Small, because encoding the clips takes most of the first start.
-  defaultSize: { width: 960, height: 540 },
+  defaultSize: { width: 1024, height: 576 },
   writeFile: writeVideo,
 };
 const HEVC_VIDEO: SampleWriter = { ...VIDEO, requiredCapability: 'canEncodeHevc' };
