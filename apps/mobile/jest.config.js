@@ -17,5 +17,6 @@ module.exports = {
     '\\.[jt]sx?$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
   },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };
