@@ -5,11 +5,15 @@ import {
   type VideoPlan,
 } from '@pare/contracts';
 
-import { getAudioBitsPerSec, getStreamBytes, MIN_VIDEO_BITS_PER_SEC } from '../planning';
+import {
+  getAudioBitsPerSec,
+  getStreamBytes,
+  MIN_VIDEO_BITS_PER_SEC,
+  MAX_VIDEO_OVERSHOOT,
+} from '../planning';
 import type { EncodedFile, PlanRunner } from './plan-runner';
 import { type ProgressListener, scaleProgress } from './progress';
 
-const MAX_VIDEO_OVERSHOOT = 1.05;
 const MAX_VIDEO_UNDERSHOOT = 0.85;
 const PHOTO_QUALITY_STEP = 0.05;
 

@@ -18,3 +18,4 @@ export {
   planVideoRates,
   type VideoMeasures,
 } from './video-rates';
+export { MAX_VIDEO_OVERSHOOT } from './size-tolerance';

@@ -1,7 +1,7 @@
 import type { VideoPlan } from '@pare/contracts';
 
 import { scaleProgress } from '../pipeline/progress';
-import { AUTO_MAX_SOURCE_SHARE } from '../planning';
+import { AUTO_MAX_SOURCE_SHARE, MAX_VIDEO_OVERSHOOT } from '../planning';
 import { measureHeadroom } from './headroom';
 import { clamp, type Point, solveForX } from './interpolation';
 import {
@@ -25,8 +25,6 @@ const MAX_SHORTFALL = 1.5;
 
 /** Bitrates that differ by less give the same score, within the noise of rate control. */
 const MIN_LOG_BITRATE_STEP = 0.02;
-
-const MAX_SIZE_OVERSHOOT = 1.05;
 
 const WINDOW_PROGRESS_SHARE = 0.15;
 const SINGLE_RUN_PROGRESS_SHARE = 0.9;
@@ -98,7 +96,7 @@ export async function searchBitrate(
 ): Promise<SearchResult> {
   const result = await encodeToScore(context, ceiling);
   const overshoot = result.file.bytes / (ceiling.source.bytes * AUTO_MAX_SOURCE_SHARE);
-  if (overshoot <= MAX_SIZE_OVERSHOOT) return result;
+  if (overshoot <= MAX_VIDEO_OVERSHOOT) return result;
 
   const { videoBitsPerSec } = result.file.plan as VideoPlan;
   const plan = { ...ceiling, videoBitsPerSec: clampBitrate(videoBitsPerSec / overshoot, ceiling) };
