@@ -1,7 +1,8 @@
-import { constants, crc32, deflateSync, inflateSync } from 'node:zlib';
+import { constants, deflateSync, inflateSync } from 'node:zlib';
 import { PareError, type Zlib } from '@pare/contracts';
 import fc from 'fast-check';
 import sharp from 'sharp';
+import { buildChunk } from '../../../../../test/file-builders/png';
 
 export type TestChunk = [type: string, data: ArrayLike<number>];
 
@@ -32,17 +33,11 @@ export const zlib: Zlib = {
   },
 };
 
-function buildChunk([type, data]: TestChunk) {
-  const chunk = Buffer.alloc(data.length + 12);
-  chunk.writeUInt32BE(data.length);
-  chunk.write(type, 4, 'latin1');
-  chunk.set(data, 8);
-  chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
-  return chunk;
-}
-
 export function joinChunks(chunks: TestChunk[]) {
-  return Buffer.concat([Buffer.from('89504e470d0a1a0a', 'hex'), ...chunks.map(buildChunk)]);
+  return Buffer.concat([
+    Buffer.from('89504e470d0a1a0a', 'hex'),
+    ...chunks.map(([type, data]) => buildChunk(type, Uint8Array.from(data))),
+  ]);
 }
 
 export function splitChunks(png: Uint8Array) {
